@@ -1,0 +1,17 @@
+const { TestEnvironment } = require("jest-environment-node");
+
+/** Gives tests `setTimeZone`. Their own `process.env` is a copy, which Node's clock does not read. */
+module.exports = class ZoneEnvironment extends TestEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = (zone) => {
+      process.env.TZ = zone;
+    };
+    this.global.setTimeZone("UTC");
+  }
+
+  async teardown() {
+    this.global.setTimeZone("UTC");
+    await super.teardown();
+  }
+};
