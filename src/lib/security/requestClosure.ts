@@ -1,0 +1,5 @@
+import { actThrough } from "../backend/act";
+
+export async function requestClosure({ password }: { password: string }): Promise<void> {
+  await actThrough("request-closure", { password });
+}

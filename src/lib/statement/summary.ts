@@ -1,0 +1,35 @@
+import type { Money } from "../money/money";
+import { type Filter, narrowings } from "./filter";
+import type { Totals } from "./queries";
+import { DIRECTION_NAMES } from "./words";
+
+export type SummaryLine = { key: keyof Totals | "net"; label: string; value: string };
+
+const KINDS = {
+  credit: "Earned",
+  bonus: "Bonuses",
+  debit: "Debits",
+  fee: "Fees",
+  withdrawal: "Withdrawn",
+} as const;
+
+/** The lines that add up, the last being their result. The screen and the PDF show the same ones. */
+export function summaryLines(filter: Filter, totals: Totals, money: Money): SummaryLine[] {
+  const flows: SummaryLine[] = [
+    { key: "in", label: DIRECTION_NAMES.in, value: money.signed(totals.in) },
+    { key: "out", label: DIRECTION_NAMES.out, value: money.signed(-totals.out) },
+  ];
+  if (narrowings(filter).length > 0) {
+    return [...flows, { key: "net", label: "Net", value: money.signed(totals.in - totals.out) }];
+  }
+  return [
+    { key: "opening", label: "Opening balance", value: money.format(totals.opening) },
+    ...flows,
+    { key: "closing", label: "Closing balance", value: money.format(totals.closing) },
+  ];
+}
+
+export function breakdownLines(totals: Totals, money: Money): SummaryLine[] {
+  const keys = Object.keys(KINDS) as (keyof typeof KINDS)[];
+  return keys.map((key) => ({ key, label: KINDS[key], value: money.signed(totals[key]) }));
+}

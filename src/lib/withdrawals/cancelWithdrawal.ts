@@ -1,0 +1,5 @@
+import { actThrough } from "../backend/act";
+
+export async function cancelWithdrawal(withdrawalId: string): Promise<void> {
+  await actThrough("cancel-withdrawal", { withdrawalId });
+}
