@@ -1,0 +1,7 @@
+import { colors } from "@/theme";
+
+/** Screens draw their own headers, so that they look the same on both phones. */
+export const STACK_OPTIONS = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.paper },
+};

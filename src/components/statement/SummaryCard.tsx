@@ -1,0 +1,106 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useMoney } from "@/lib/money/useMoney";
+import { type Filter, narrowings } from "@/lib/statement/filter";
+import type { Totals } from "@/lib/statement/queries";
+import { breakdownLines, summaryLines } from "@/lib/statement/summary";
+import { useSummary } from "@/lib/statement/useSummary";
+import { countOfTransactions } from "@/lib/statement/words";
+import { type Period, periodName } from "@/lib/time/period";
+import { type Color, colors, space } from "@/theme";
+
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { layout } from "../ui/layout";
+import { Line } from "../ui/Line";
+import { Txt } from "../ui/Txt";
+import { HistoryProgress } from "./HistoryProgress";
+import { MonthChart } from "./MonthChart";
+
+const SWATCHES: Partial<Record<string, Color>> = { in: "brand", out: "soft" };
+
+function Sums({ filter, totals }: { filter: Filter; totals: Totals }): ReactNode {
+  const money = useMoney();
+  const [detailed, setDetailed] = useState(false);
+  const narrowed = narrowings(filter).length > 0;
+  return (
+    <>
+      <View style={layout.spread}>
+        <Txt kind="strong" role="heading">
+          {periodName(filter.period)}
+        </Txt>
+        <Txt kind="small" color="muted" aria-live="polite">
+          {countOfTransactions(totals.count) + (narrowed ? " found" : "")}
+        </Txt>
+      </View>
+      {summaryLines(filter, totals, money).map(({ key, ...line }, index, lines) => (
+        <Line
+          key={key}
+          {...line}
+          total={index === lines.length - 1}
+          swatch={narrowed ? undefined : SWATCHES[key]}
+        />
+      ))}
+      {!narrowed && (
+        <View style={styles.breakdown}>
+          {detailed && (
+            <View style={[layout.stack, styles.kinds]}>
+              {breakdownLines(totals, money).map(({ key, ...line }) => (
+                <Line key={key} {...line} />
+              ))}
+              <Txt kind="small" color="muted">
+                Each is net of its reversals.
+              </Txt>
+            </View>
+          )}
+          <Button
+            label={detailed ? "Hide breakdown" : "Show breakdown"}
+            look="plain"
+            icon={detailed ? "chevron-up" : "chevron-down"}
+            onPress={() => setDetailed(!detailed)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function SummaryCard({
+  filter,
+  onPeriod,
+}: {
+  filter: Filter;
+  onPeriod: (period: Period) => void;
+}): ReactNode {
+  const summary = useSummary(filter);
+  // The chart counts every row, so it would contradict the totals of a narrowed list.
+  const narrowed = narrowings(summary?.filter ?? filter).length > 0;
+  return (
+    <Card testID="summary">
+      <View style={narrowed && styles.hidden}>
+        <MonthChart period={filter.period} onChange={onPeriod} />
+      </View>
+      {summary ? (
+        <Sums {...summary} />
+      ) : summary === null ? (
+        <HistoryProgress />
+      ) : (
+        <View style={styles.room} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  breakdown: {
+    marginBottom: -space.lg,
+    marginTop: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+  kinds: { paddingTop: space.md },
+  hidden: { display: "none" },
+  /** Holds the totals' place while they are added up, so that the rows below do not jump. */
+  room: { height: 175 },
+});
