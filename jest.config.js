@@ -16,6 +16,8 @@ const untranspiled = [
   "pure-rand",
 ];
 
+const babel = ["babel-jest", { presets: ["babel-preset-expo"] }];
+
 const shared = {
   moduleNameMapper,
   roots: ["app", "src", "dev", "tests", "supabase"].map((folder) => `<rootDir>/${folder}`),
@@ -31,7 +33,7 @@ const inNode = (name) => ({
   displayName: name,
   testMatch: [`<rootDir>/tests/${name}/**/*.test.ts`],
   testEnvironment: "<rootDir>/tests/support/zoneEnvironment.js",
-  transform: { "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+  transform: { "\\.[jt]sx?$": babel },
   setupFiles: [
     "<rootDir>/tests/support/nativeStorage.ts",
     "<rootDir>/tests/support/headlessPhone.ts",
@@ -44,6 +46,8 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ["<rootDir>/tests/native/**/*.test.ts?(x)"],
+  testEnvironment: "<rootDir>/tests/support/phoneEnvironment.js",
+  transform: { "\\.mjs$": babel },
   resolver: "react-native-reanimated/jest/resolver",
   setupFiles: [
     "<rootDir>/tests/support/nativeStorage.ts",

@@ -18,7 +18,7 @@ export default function Welcome(): ReactNode {
         <View style={styles.pitch}>
           <Wordmark size={56} />
           <Txt kind="display" color="brand" role="heading">
-            Your club money, always in sight
+            {"Your club money,\nalways in sight"}
           </Txt>
           <View style={layout.bleed}>
             <Row

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 import pLimit from "p-limit";
 
 import { entry, newHolder, sql } from "../support/backend";
@@ -25,7 +25,7 @@ test("6,000 random operations at once leave every wallet equal to an independent
   const holders = await Promise.all(
     Array.from({ length: 6 }, () => newHolder({ balance: 50_000 })),
   );
-  const operations = fc.sample(
+  const operations = await fc.sample(
     fc.record({
       kind: fc.constantFrom(...KINDS),
       group: fc.shuffledSubarray(holders, { minLength: 1, maxLength: 4 }),

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import {
-  ensureTerms,
+  publishTerms,
   entry,
   move,
   newHolder,
@@ -97,7 +97,7 @@ describe("a request", () => {
   });
 
   test("waits for verification where it is required", async () => {
-    await ensureTerms();
+    await publishTerms();
     const holder = await newHolder({ balance: 10000 });
     await holder.update({ p_verification_required: true });
     expect(await request(holder, 5000)).toMatchObject({

@@ -54,20 +54,11 @@ export const move = (id, status, more = {}) =>
     ...more,
   });
 
-export const publishTerms = (body = "Be kind to the club.") => {
+export async function publishTerms(body = readFileSync("dev/demo/terms.txt", "utf8")) {
   const version = randomUUID().slice(0, 6);
-  return office("office_publish_terms", { p_version: version, p_body: body }).then(() => version);
-};
-
-/** Publishes terms only if there are none, since new ones interrupt every other test's holder. */
-export const ensureTerms = () =>
-  office("office_publish_terms", {
-    p_version: "1.0",
-    p_body: Array.from(
-      { length: 40 },
-      (_, i) => `${i + 1}. The club pays what it owes, on time.`,
-    ).join("\n\n"),
-  });
+  await office("office_publish_terms", { p_version: version, p_body: body });
+  return version;
+}
 
 /** Runs a test under other club settings, and puts the old ones back. */
 export async function withClub(settings, body) {
@@ -81,9 +72,15 @@ export async function withClub(settings, body) {
 }
 
 /** A newly registered holder. One with a balance also has a payout destination. */
-export async function newHolder({ balance = 0, role = "user", fullName = "Ana Ribeiro" } = {}) {
+export async function newHolder({
+  balance = 0,
+  role = "user",
+  fullName = "Ana Ribeiro",
+  history = [],
+} = {}) {
   const holder = await enrol(backend, { email: newEmail(), fullName, role });
   const post = (...entries) => postEntries(backend, holder.id, entries);
+  await postEntries(backend, holder.id, history);
   if (balance) await post(entry("credit", balance, { description: "Opening commission" }));
   const destinationId = balance ? await addOwnDestination(holder) : undefined;
   return {

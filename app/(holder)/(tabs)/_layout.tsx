@@ -1,8 +1,9 @@
 import { Tabs } from "expo-router/js-tabs";
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 
 import { Screen } from "@/components/shell/Screen";
 import { TabHeader, TABS } from "@/components/shell/TabHeader";
+import { useSettled } from "@/components/shell/useSettled";
 import { Button } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
 import { TermsReader } from "@/components/verification/TermsReader";
@@ -11,17 +12,11 @@ import { signOut } from "@/lib/auth/signOut";
 import { useOverview } from "@/lib/cache/useOverview";
 import { hasNewTerms } from "@/lib/verification/status";
 
-/** The other tabs are drawn this long after the first, so that it opens alone and they open at once. */
-const WARM_AFTER_MS = 600;
-
 export default function TabShell(): ReactNode {
   const overview = useOverview();
   const blocker = useBlocker();
-  const [lazy, setLazy] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setLazy(false), WARM_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  // The first tab is drawn alone. The others follow behind it, so that they open at once.
+  const lazy = !useSettled();
 
   const { terms } = overview.club;
   if (terms && hasNewTerms(overview) && !blocker) {

@@ -31,6 +31,7 @@ export default function ActiveSessions(): ReactNode {
             label="End all others"
             look="danger"
             disabled={alone}
+            hint={sessions && alone ? "No other device is signed in" : null}
             onPress={() => setEnding("others")}
           />
         }

@@ -38,7 +38,7 @@ function Masthead(): ReactNode {
         onPress={() => router.navigate("/notifications")}
       />
       <Tap
-        aria-label={`${full_name}, open profile`}
+        aria-label={`${monogram(full_name)}, your profile`}
         onPress={() => router.navigate("/profile")}
         style={styles.avatar}
       >
@@ -64,6 +64,7 @@ export function TabHeader({ state, navigateToTab, insets }: BottomTabBarProps): 
             <Tap
               key={name}
               role="tab"
+              aria-label={label}
               aria-selected={active}
               onPress={() => route && navigateToTab(route.key)}
               style={styles.tab}

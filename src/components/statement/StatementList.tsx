@@ -14,6 +14,7 @@ import { StyleSheet, View } from "react-native";
 import { useOverview } from "@/lib/cache/useOverview";
 import { type Filter, NO_FILTER } from "@/lib/statement/filter";
 import { type StatementItem, useStatementRows } from "@/lib/statement/useStatementRows";
+import { useSummary } from "@/lib/statement/useSummary";
 import { dayHeading } from "@/lib/time/format";
 import type { Period } from "@/lib/time/period";
 import { useToday } from "@/lib/time/useClock";
@@ -38,6 +39,8 @@ export function StatementList({ filter, onChange }: Props): ReactNode {
   // Once the reader scrolls, the list stops at the row that was newest then, so nothing shifts.
   const [heldSeq, setHeldSeq] = useState<number | null>(null);
   const { items, headings, settled, loadMore } = useStatementRows(filter, heldSeq ?? newestSeq);
+  // Asked for after the rows, since totals take longer as the history grows.
+  const summary = useSummary(filter);
   const today = useToday();
 
   const list = useRef<FlashListRef<StatementItem>>(null);
@@ -78,7 +81,7 @@ export function StatementList({ filter, onChange }: Props): ReactNode {
           newestSeq > 0 ? (
             <View style={[layout.padded, styles.header]}>
               <FilterBar filter={filter} onChange={onChange} />
-              <SummaryCard filter={filter} onPeriod={setPeriod} />
+              <SummaryCard filter={filter} summary={summary} onPeriod={setPeriod} />
             </View>
           ) : null
         }

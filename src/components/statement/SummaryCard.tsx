@@ -5,7 +5,7 @@ import { useMoney } from "@/lib/money/useMoney";
 import { type Filter, narrowings } from "@/lib/statement/filter";
 import type { Totals } from "@/lib/statement/queries";
 import { breakdownLines, summaryLines } from "@/lib/statement/summary";
-import { useSummary } from "@/lib/statement/useSummary";
+import type { useSummary } from "@/lib/statement/useSummary";
 import { countOfTransactions } from "@/lib/statement/words";
 import { type Period, periodName } from "@/lib/time/period";
 import { type Color, colors, space } from "@/theme";
@@ -66,14 +66,13 @@ function Sums({ filter, totals }: { filter: Filter; totals: Totals }): ReactNode
   );
 }
 
-export function SummaryCard({
-  filter,
-  onPeriod,
-}: {
+type Props = {
   filter: Filter;
+  summary: ReturnType<typeof useSummary>;
   onPeriod: (period: Period) => void;
-}): ReactNode {
-  const summary = useSummary(filter);
+};
+
+export function SummaryCard({ filter, summary, onPeriod }: Props): ReactNode {
   // The chart counts every row, so it would contradict the totals of a narrowed list.
   const narrowed = narrowings(summary?.filter ?? filter).length > 0;
   return (

@@ -37,7 +37,7 @@ export const TransactionRow = memo(function TransactionRow({ row, inStatement }:
       title={row.description}
       titleLines={2}
       detail={`${TYPE_NAMES[row.type]} · ${(inStatement ? clockTime : shortDate)(row.occurred_at)}`}
-      onPress={() => router.push(`/transactions/${row.id}`)}
+      onPress={() => router.navigate(`/transactions/${row.id}`)}
       end={
         <>
           <Txt kind="strong" color={row.direction === "in" ? "gain" : "text"}>

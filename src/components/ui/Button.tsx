@@ -30,15 +30,17 @@ export function Button({
   disabled,
   hint,
 }: ButtonProps): ReactNode {
-  const ink = INKS[look];
+  const idle = disabled && !busy;
+  const ink = idle ? "muted" : INKS[look];
   return (
     <View style={layout.stack}>
       <Tap
         onPress={() => onPress()}
         disabled={disabled || busy}
+        aria-label={label}
         aria-busy={busy}
         accessibilityHint={hint ?? undefined}
-        style={[styles.button, styles[look], disabled && !busy && layout.dimmed]}
+        style={[styles.button, styles[look], idle && look !== "plain" && styles.idle]}
       >
         {busy ? (
           <ActivityIndicator color={colors[ink]} aria-hidden />
@@ -71,5 +73,6 @@ const styles = StyleSheet.create({
   filled: { backgroundColor: colors.brand, borderColor: colors.brand },
   outlined: { backgroundColor: colors.paper, borderColor: colors.tintLine },
   danger: { backgroundColor: colors.paper, borderColor: colors.danger },
+  idle: { backgroundColor: colors.line, borderColor: colors.line },
   plain: { borderWidth: 0, padding: 0, minHeight: sizes.target },
 });

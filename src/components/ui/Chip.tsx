@@ -31,7 +31,7 @@ type ChoiceProps = {
 
 export function ChoiceChip({ label, role, chosen, onPress }: ChoiceProps): ReactNode {
   return (
-    <Tap role={role} aria-checked={chosen} onPress={onPress}>
+    <Tap role={role} aria-label={label} aria-checked={chosen} onPress={onPress}>
       <Chip
         label={label}
         tone={chosen ? "info" : "neutral"}

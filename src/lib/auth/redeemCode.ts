@@ -8,17 +8,22 @@ import { saveFlags } from "../storage/flags";
 import { type AwaitedCode, MAX_WRONG_CODES, RESEND_AFTER_MS } from "./awaitedCode";
 import { signIn } from "./signIn";
 
-// Auth has no limit for each code, so the app counts.
-async function verify(client: SupabaseClient, awaited: AwaitedCode, token: string): Promise<void> {
-  const { error } = await client.auth.verifyOtp({
-    email: awaited.email,
-    token,
-    type: awaited.purpose,
-  });
+type Typed = { code: string; password: string };
+
+async function verify(client: SupabaseClient, awaited: AwaitedCode, typed: Typed): Promise<void> {
+  const { email, purpose } = awaited;
+  const { error } = await client.auth.verifyOtp({ email, token: typed.code, type: purpose });
   if (!error) return;
   const failure = authFailure(error);
   if (failure.code !== "otp_expired") throw failure;
 
+  // A try whose reply was lost has spent the code and verified the address. Then the password works.
+  if (purpose === "signup") {
+    const { data } = await client.auth.signInWithPassword({ email, password: typed.password });
+    if (data.session) return;
+  }
+
+  // Auth has no limit for each code, so the app counts.
   const wrongTries = awaited.wrongTries + 1;
   const left = MAX_WRONG_CODES - wrongTries;
   const resendAt = left > 0 ? awaited.resendAt : Date.now() + RESEND_AFTER_MS;
@@ -34,10 +39,11 @@ async function verify(client: SupabaseClient, awaited: AwaitedCode, token: strin
 export async function redeemCode(
   client: SupabaseClient,
   awaited: AwaitedCode,
-  { code, password }: { code: string; password: string },
+  typed: Typed,
 ): Promise<void> {
   const { auth } = client;
-  if (!(await callAuth(auth.getSession())).session) await verify(client, awaited, code);
+  const { password } = typed;
+  if (!(await callAuth(auth.getSession())).session) await verify(client, awaited, typed);
 
   // For an address that someone else tried first, Auth kept their password, name and role.
   await callAuth(auth.updateUser({ password })).catch(ignoring("same_password"));

@@ -9,10 +9,16 @@ import { TYPE_NAMES } from "../statement/words";
 import { timeZoneName } from "../time/format";
 
 /** What a spreadsheet would run as a formula, or turn into a number, a date or a truth value. */
-const NOT_READ_AS_TEXT =
-  /^\s*[=+\-@＝＋－＠]|^[\d\s.,/:%$€£()e-]*\d[\s.%)]*$|^(true|false)$|^(\d+[ /-])?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[ /-]?\d{1,4}$/i;
+const NOT_READ_AS_TEXT = [
+  /^\s*[=+\-@＝＋－＠]/,
+  /^[\d\s.,/:%$€£()e+-]*\d[\s.%)]*$/i,
+  /^(true|false)$/i,
+  /^(\d+[ /-])?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(r?uary|ch|il|e|y|ust|t?ember|ober)?[ /-]?\d{1,4}$/i,
+];
 
-const asText = (text: string): string => (NOT_READ_AS_TEXT.test(text) ? `'${text}` : text);
+function asText(text: string): string {
+  return NOT_READ_AS_TEXT.some((pattern) => pattern.test(text)) ? `'${text}` : text;
+}
 
 function lines(rows: string[][], money: Money): string {
   // Where the comma is the decimal mark, Excel expects semicolons between cells.

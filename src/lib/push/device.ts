@@ -19,6 +19,7 @@ async function prepareChannel(): Promise<void> {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync("default", {
     name: "Account alerts",
+    // eslint-disable-next-line import/namespace -- the rule misses this re-exported enum
     importance: Notifications.AndroidImportance.HIGH,
   });
 }

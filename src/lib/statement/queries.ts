@@ -44,6 +44,9 @@ function conditions(
 const LAST_SEQ_BEFORE = `coalesce((select seq from transactions
   where occurred_at < ? order by occurred_at desc, seq desc limit 1), 0)`;
 
+// Rows beyond a stretch that is still arriving wait for it, so a list never has a hole.
+const OLDEST_UNBROKEN = "(select coalesce(max(high), 1) from gaps where stream = 'transactions')";
+
 export function readRows(
   db: Database,
   filter: Filter,
@@ -54,7 +57,8 @@ export function readRows(
   const { sql, values } = conditions(filter, money);
   return selectTransactions(
     db,
-    `where seq between max(?, ${LAST_SEQ_BEFORE} + 1) and min(?, ${LAST_SEQ_BEFORE}) and ${sql}
+    `where seq between max(?, ${LAST_SEQ_BEFORE} + 1, ${OLDEST_UNBROKEN})
+       and min(?, ${LAST_SEQ_BEFORE}) and ${sql}
      order by seq ${slice.order} limit ${slice.limit}`,
     [slice.low, start, slice.high, end, ...values],
   );

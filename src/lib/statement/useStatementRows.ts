@@ -4,7 +4,6 @@ import { useMemo } from "react";
 import type { Transaction } from "@/types/ledger";
 
 import { readCache } from "../cache/database";
-import { readOverview } from "../cache/overview";
 import { CACHE_KEY } from "../cache/queryClient";
 import { useMoney } from "../money/useMoney";
 import { dayOf } from "../time/format";
@@ -38,11 +37,9 @@ export function useStatementRows(
     queryKey: [CACHE_KEY, "statement", filter, newestSeq, money.decimal],
     initialPageParam: newestSeq,
     queryFn: ({ pageParam: high, signal }) =>
-      readCache(async (db) => {
+      readCache((db) => {
         signal.throwIfAborted();
-        // Rows beyond a stretch that is still arriving wait for it, so the list never has a hole.
-        const low = (await readOverview(db))?.partial?.seq ?? 1;
-        return readRows(db, filter, money, { low, high, limit: PAGE, order: "desc" });
+        return readRows(db, filter, money, { low: 1, high, limit: PAGE, order: "desc" });
       }),
     getNextPageParam: (page) => {
       const last = page[PAGE - 1];

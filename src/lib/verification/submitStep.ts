@@ -6,8 +6,10 @@ import { UPLOAD_FILES, type UploadKind } from "@rules/vocabulary";
 
 import { actThrough } from "../backend/act";
 import { callServer } from "../backend/callServer";
-import { Failure, refusal, toFailure } from "../backend/failure";
+import { Failure, refusal } from "../backend/failure";
 import { currentSignIn } from "../auth/signInState";
+import { readCache } from "../cache/database";
+import { readStanding } from "../cache/overview";
 import { syncNow } from "../sync/syncNow";
 
 function upload(kind: UploadKind, bytes: ArrayBuffer): Promise<unknown> {
@@ -28,10 +30,13 @@ export async function submitStep(kind: UploadKind, bytes: ArrayBuffer): Promise<
   const { signal } = currentSignIn().over;
   try {
     await pRetry(() => upload(kind, bytes), { retries: 3, minTimeout: 400, signal });
-  } catch (error) {
-    if (signal.aborted || toFailure(error).kind === "ended") throw new Failure("ended");
-    // Storage does not say why it refused. A sync shows an ended sign-in or a suspension.
-    void syncNow();
+  } catch {
+    // Storage does not say why it refused. A sync shows an ended sign-in, a suspension, or that
+    // an earlier try, whose reply was lost, has already locked the file.
+    await syncNow();
+    const step = (await readCache(readStanding))?.holder.steps.find((each) => each.kind === kind);
+    if (signal.aborted) throw new Failure("ended");
+    if (step?.state === "submitted" || step?.state === "approved") return;
     throw refusal("upload_failed");
   }
   await actThrough("submit-verification", { kind });

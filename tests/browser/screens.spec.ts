@@ -1,0 +1,222 @@
+import AxeBuilder from "@axe-core/playwright";
+
+import { consultantHistory } from "../../dev/demo/history";
+import { entry, move, newEmail, newHolder, office } from "../support/backend";
+import { expect, faults, test } from "./phone";
+import { register } from "./steps";
+
+// Walks every screen, checks it, and leaves its picture in .cache/screens for a person to look at.
+
+const SIZES = {
+  usual: { viewport: { width: 390, height: 844 } },
+  small: { viewport: { width: 320, height: 568 }, extreme: true },
+};
+
+const cutOff = () =>
+  [...document.querySelectorAll("div[dir], input")]
+    .filter(
+      (element) => element.checkVisibility() && !element.closest("[inert], [aria-hidden=true]"),
+    )
+    .filter((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      const amount =
+        element.inputMode === "decimal" ||
+        (element.tagName === "DIV" && /\d/.test(element.textContent));
+      return (
+        left < -1 ||
+        right > innerWidth + 1 ||
+        (amount && element.scrollWidth > element.clientWidth + 1)
+      );
+    })
+    .map((element) => element.value ?? element.textContent);
+
+for (const [size, { viewport, extreme }] of Object.entries(SIZES)) {
+  test.describe(`${size} phone`, () => {
+    test.use({ viewport });
+
+    const inspector = (phone) => async (name, text) => {
+      await phone.sees(text);
+      await phone.page.screenshot({
+        path: `.cache/screens/${size}/${name}.png`,
+        animations: "disabled",
+      });
+      expect.soft(await phone.page.evaluate(cutOff), `${name}: text cut off`).toEqual([]);
+      if (extreme) return;
+      const { violations } = await new AxeBuilder({ page: phone.page }).setLegacyMode().analyze();
+      const serious = violations.filter(
+        ({ impact }) => impact === "serious" || impact === "critical",
+      );
+      expect
+        .soft(
+          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+          `${name}: axe`,
+        )
+        .toEqual([]);
+    };
+
+    async function consultant() {
+      const fullName = extreme
+        ? "Maria Antonieta Wolfeschlegelsteinhausen de Albuquerque e Vasconcelos"
+        : undefined;
+      const holder = await newHolder({
+        role: "consultant",
+        fullName,
+        history: consultantHistory(),
+        balance: extreme ? 123_456_789 : 4000,
+      });
+      if (extreme)
+        await holder.post(
+          entry("bonus", 98_765_432_100, {
+            description: "Long ".repeat(40),
+            reference: "X".repeat(60),
+          }),
+        );
+      await office("office_set_recognition", {
+        p_account_id: holder.id,
+        p_tier: "gold",
+        p_points: 3420,
+        p_next_tier_points: 5000,
+      });
+      return holder;
+    }
+
+    test("signed-out screens", async ({ phone, page }) => {
+      const look = inspector(phone);
+      await page.goto("/");
+      await look("welcome", "Create account");
+      await phone.tap("Sign in");
+      await look("sign-in", "Forgot password");
+      await phone.tap("Forgot password");
+      await phone.field("E-mail").fill(newEmail());
+      await look("forgot-password", "Send code");
+      await phone.tap("Send code");
+      await look("reset-password", "New password");
+      await register(phone, { email: "not an address", password: "short", confirmation: "other" });
+      await look("register", "Passwords do not match");
+      await register(phone, { email: newEmail() });
+      await look("verify-email", "Resend in");
+    });
+
+    test("portfolio screens", async ({ phone }) => {
+      const look = inspector(phone);
+      const holder = await consultant();
+      await move(await holder.withdraw(30000), "under_review");
+      await phone.signIn(holder);
+      await look("home", "on its way");
+      await phone.tap("Hide amounts");
+      await look("home-hidden", "••••");
+      await phone.tab("Statement");
+      await look("statement", "Closing balance");
+      await phone.scroll("statement list", 420);
+      await look("statement-rows", "Opening commission");
+      await phone
+        .part("statement row")
+        .nth(extreme ? 2 : 1)
+        .click();
+      await look("transaction", "Resulting balance");
+      await phone.tap("Back");
+      await phone.tap("Filters");
+      await phone.radio("Last month").click();
+      await look("filters", "Show results");
+      await phone.tap("Show results");
+      await phone.tap("Show breakdown");
+      await look("statement-month", "Earned");
+      await phone.tap("Export");
+      await look("export", "CSV spreadsheet");
+      await phone.tap("Close");
+      await phone.field("Search").fill("commission");
+      await look("statement-search", "1 transaction found");
+      await phone.field("Search").fill("nothing like this");
+      await phone.setOffline(true);
+      await look("statement-no-match-offline", "Nothing matches");
+    });
+
+    test("withdrawal screens", async ({ phone, page }) => {
+      const look = inspector(phone);
+      const holder = await consultant();
+      const [paid, rejected] = [await holder.withdraw(45000), await holder.withdraw(25000)];
+      await move(paid, "under_review");
+      await move(paid, "paid", { p_payout_reference: "E2E-48271903" });
+      await move(rejected, "rejected");
+      await phone.signIn(holder);
+      await phone.tap("Withdraw");
+      await look("form-empty", "Net amount");
+      await phone.field("Amount").fill(extreme ? "1,234,567.89" : "120.00");
+      await look("form", "Net amount");
+      await phone.tap(/E-mail ·/);
+      await look("choose-destination", "Choose a destination");
+      await phone.tap("Add a destination");
+      await look("add-destination", "Bank key type");
+      await page.goto("/home");
+      await phone.draft(extreme ? "1,234,567.89" : "120.00");
+      await look("confirm", "Confirm withdrawal");
+      await page.route("**/create-withdrawal", faults.lostRequest, { times: 1 });
+      await phone.tap("Confirm withdrawal");
+      await look("confirm-unanswered", "safe to send again");
+      await phone.tap("Send again");
+      await look("withdrawal-requested", "In your statement");
+      await phone.tap("Cancel request");
+      await look("cancel", "Keep the request");
+      await page.goto(`/withdrawals/${paid}`);
+      await look("withdrawal-paid", "In your statement");
+      await page.goto(`/withdrawals/${rejected}`);
+      await look("withdrawal-rejected", "In your statement");
+      await page.goto(`/withdrawals/${holder.id}`);
+      await look("withdrawal-unknown", "Couldn’t find");
+      await page.goto("/withdrawals");
+      await look("withdrawals", "$450.00");
+    });
+
+    test("account screens", async ({ phone, page, context }) => {
+      const look = inspector(phone);
+      const holder = await consultant();
+      await holder.update({ p_verification_required: true });
+      await phone.signIn(holder);
+      await look("home-unverified", "Latest transactions");
+      for (const [path, text] of Object.entries({
+        profile: "Your details",
+        notifications: "Verification needed",
+        recognition: "Your tier",
+        destinations: "E-mail ·",
+        security: "Active sessions",
+        "security/password": "Current password",
+        "security/sessions": "This device",
+        "security/close": "Ask to close",
+        verification: "Accept terms",
+        "verification/terms": "Version",
+        "verification/signature": "Sign in the box",
+        "verification/selfie": "Open settings",
+      })) {
+        await page.goto(`/${path}`);
+        await look(path.replace("/", "-"), text);
+      }
+      await context.grantPermissions(["camera"]);
+      await page.reload();
+      await expect(phone.button("Take photo")).toBeEnabled();
+      await look("selfie-camera", "Fit your face");
+      await phone.tap("Take photo");
+      await look("selfie-review", "Retake");
+    });
+
+    test("empty and failed screens", async ({ phone, page }) => {
+      const look = inspector(phone);
+      const holder = await newHolder();
+      await page.route("**/rpc/sync", faults.status(500));
+      const signedIn = phone.signIn(holder);
+      await look("first-load-failed", "Couldn’t load your account");
+      await page.unrouteAll();
+      await phone.tap("Retry");
+      await signedIn;
+      await look("home-empty", "No transactions yet");
+      await phone.tab("Statement");
+      await look("statement-empty", "No transactions yet");
+      await phone.tap("Notifications");
+      await look("notifications-empty", "Nothing here");
+      await phone.tap("Back");
+      await holder.update({ p_state: "suspended" });
+      await phone.tab("Withdrawals");
+      await phone.revisit();
+      await look("withdrawals-empty-suspended", "Account suspended");
+    });
+  });
+}

@@ -1,0 +1,53 @@
+import { readCode } from "../../dev/backend/mail";
+import { backend, PASSWORD, sql } from "../support/backend";
+
+export async function fillRegistration(
+  phone,
+  {
+    email,
+    password = PASSWORD,
+    confirmation = password,
+    fullName = "Noor Lindqvist",
+    role = /^Member/,
+  },
+) {
+  await phone.page.goto("/welcome");
+  await phone.tap("Create account");
+  await phone.field("Full name").fill(fullName);
+  await phone.field("E-mail").fill(email);
+  await phone.field("Password").fill(password);
+  await phone.field("Confirm password").fill(confirmation);
+  await phone.radio(role).click();
+}
+
+export async function register(phone, details) {
+  await fillRegistration(phone, details);
+  await phone.tap("Create account");
+}
+
+export async function wrongCode(email) {
+  return (await readCode(backend, email)) === "000000" ? "111111" : "000000";
+}
+
+export async function approveSteps(holder) {
+  await holder.update({ p_verification_required: true });
+  await sql("update verification_steps set state = 'approved' where account_id = $1", holder.id);
+}
+
+export async function signOut(phone) {
+  await phone.tab("Profile");
+  await phone.tap("Sign out");
+  await phone.tap("Yes, sign out");
+  await phone.sees("Create account");
+}
+
+/** Opens what the app just sent to print, and leaves it as a PDF in .cache/screens. */
+export async function printedPage(phone, name) {
+  const frame = phone.page.locator("iframe[srcdoc]");
+  const html = await frame.getAttribute("srcdoc");
+  await frame.evaluate((element) => element.remove());
+  const paper = await phone.page.context().newPage();
+  await paper.setContent(html);
+  await paper.pdf({ path: `.cache/screens/${name}.pdf` });
+  return paper;
+}
