@@ -19,4 +19,6 @@ if ! cmp -s package-lock.json node_modules/.installed-lock.json; then
   cp package-lock.json node_modules/.installed-lock.json
 fi
 
+# Purser uses none of Expo's hosted services.
+export EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1
 exec node --import tsx "$@"

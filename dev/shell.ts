@@ -2,6 +2,8 @@ import { execFile, spawn, spawnSync } from "node:child_process";
 import { once } from "node:events";
 import { promisify } from "node:util";
 
+import { z } from "zod";
+
 type Env = Record<string, string>;
 
 /** Runs a program quietly and returns what it printed. A failure carries its output. */
@@ -32,7 +34,7 @@ export function findProgram(...names: string[]): string | undefined {
 /** Runs a command's body, and shows a failure as its message alone. */
 export function main(body: () => Promise<void>): void {
   body().catch((error: Error) => {
-    console.error(error.message);
+    console.error(error instanceof z.ZodError ? z.prettifyError(error) : error.message);
     process.exit(1);
   });
 }

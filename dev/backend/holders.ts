@@ -57,8 +57,7 @@ export async function postEntries(
 /** Saves the holder's own e-mail address as a payout destination, and returns its id. */
 export async function addOwnDestination(holder: SignedInHolder): Promise<string> {
   const body = { holderName: holder.fullName, keyType: "email", keyValue: holder.email };
-  return (await must(holder.client.functions.invoke<{ id: string }>("save-destination", { body })))
-    .id;
+  return (await must(holder.client.functions.invoke("save-destination", { body }))).id;
 }
 
 /** Requests a withdrawal at the club's current fee, and returns its id. */
@@ -75,5 +74,5 @@ export async function withdraw(
     destinationId,
     password: PASSWORD,
   };
-  return (await must(client.functions.invoke<{ id: string }>("create-withdrawal", { body }))).id;
+  return (await must(client.functions.invoke("create-withdrawal", { body }))).id;
 }
