@@ -23,14 +23,18 @@ export async function exportPhones(backend: Backend, folder: string): Promise<st
   return globSync(`${folder}/_expo/static/js/*/*.js`).sort();
 }
 
+type IndexedSourceMap = { sections: { map: { sources: string[] } }[] };
+
 export async function checkPhoneBundles(backend: Backend): Promise<void> {
   const bundles = await exportPhones(backend, ".cache/phones");
   assert.equal(bundles.length, 2);
   const secrets = [backend.secretKey, PASSWORD, ...Object.values(PEOPLE).map(({ email }) => email)];
   for (const path of bundles) {
     const code = readFileSync(path, "utf8");
-    const { sources } = JSON.parse(readFileSync(`${path}.map`, "utf8")) as { sources: string[] };
-    const own = sources.filter((source) => !source.includes("node_modules"));
+    const { sections } = JSON.parse(readFileSync(`${path}.map`, "utf8")) as IndexedSourceMap;
+    const own = sections
+      .flatMap(({ map }) => map.sources)
+      .filter((source) => !source.includes("node_modules"));
     assert(
       code.includes(backend.url) && own.some((source) => source.endsWith("src/theme.ts")),
       `${path} is not the app`,
@@ -61,8 +65,11 @@ export async function checkNativeSettings(): Promise<void> {
     "POST_NOTIFICATIONS",
   ]);
   assert.equal(manifest.application[0]?.$["android:allowBackup"], "false");
+  // The local network is for finding Metro. expo-dev-client strips that key from a release build.
   assert.deepEqual(
-    Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription")),
-    ["NSCameraUsageDescription"],
+    Object.keys(ios.infoPlist)
+      .filter((key) => key.endsWith("UsageDescription"))
+      .sort(),
+    ["NSCameraUsageDescription", "NSLocalNetworkUsageDescription"],
   );
 }

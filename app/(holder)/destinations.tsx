@@ -2,13 +2,13 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { DestinationFields } from "@/components/destinations/DestinationFields";
+import { DestinationRow } from "@/components/destinations/DestinationRow";
 import { Screen } from "@/components/shell/Screen";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { IconButton } from "@/components/ui/IconButton";
 import { layout } from "@/components/ui/layout";
 import { Message } from "@/components/ui/Message";
 import { Page } from "@/components/ui/Page";
-import { Row } from "@/components/ui/Row";
 import { ServerButton } from "@/components/ui/ServerButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { usePull } from "@/components/ui/usePull";
@@ -40,11 +40,9 @@ export default function Destinations(): ReactNode {
         )}
         <View style={layout.bleed}>
           {destinations.map((each) => (
-            <Row
+            <DestinationRow
               key={each.id}
-              icon="wallet-outline"
-              title={each.holder_name}
-              detail={describeKey(each)}
+              destination={each}
               end={
                 <IconButton
                   icon="trash-outline"

@@ -1,11 +1,7 @@
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { Linking } from "react-native";
-import {
-  getDefaultCameraDevice,
-  useCameraPermission,
-  usePhotoOutput,
-} from "react-native-vision-camera";
+import { useCameraPermission, usePhotoOutput, VisionCamera } from "react-native-vision-camera";
 
 import { SelfieCamera } from "@/components/verification/SelfieCamera";
 import { OverviewContext } from "@/lib/cache/useOverview";
@@ -58,10 +54,10 @@ test("a refused permission is asked for once, explained, and leads to the settin
 test("a phone is called unsupported only once it is known to have no front camera", async () => {
   const looking = Promise.withResolvers();
   useCameraPermission.mockReturnValue({ hasPermission: true });
-  getDefaultCameraDevice.mockReturnValue(looking.promise);
+  VisionCamera.createDeviceFactory.mockReturnValue(looking.promise);
   await show();
   expect(screen.getByText("Starting the camera")).toBeOnTheScreen();
-  looking.resolve(undefined);
+  looking.resolve({ getDefaultCamera: () => undefined });
   expect(await screen.findByText("Device not supported")).toBeOnTheScreen();
 });
 
@@ -69,7 +65,7 @@ test("a photo becomes an upright 810×1080 JPEG, and the original is deleted", a
   const original = new File(Paths.cache, "original.jpg");
   await original.write("photo");
   useCameraPermission.mockReturnValue({ hasPermission: true });
-  getDefaultCameraDevice.mockResolvedValue({ id: "front" });
+  VisionCamera.createDeviceFactory.mockResolvedValue({ getDefaultCamera: (id) => ({ id }) });
   usePhotoOutput.mockReturnValue({
     capturePhotoToFile: async () => ({ filePath: original.uri.replace("file://", "") }),
   });

@@ -21,7 +21,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 
 jest.mock("react-native-vision-camera", () => ({
   Camera: "Camera",
-  getDefaultCameraDevice: jest.fn(),
+  VisionCamera: { createDeviceFactory: jest.fn() },
   useCameraPermission: jest.fn(),
   usePhotoOutput: jest.fn(),
 }));

@@ -11,11 +11,11 @@ import { Button } from "../ui/Button";
 import { FieldFrame, fieldStyles } from "../ui/FieldFrame";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
-import { Row } from "../ui/Row";
 import { Sheet } from "../ui/Sheet";
 import { Tap } from "../ui/Tap";
 import { Txt } from "../ui/Txt";
 import { DestinationFields } from "./DestinationFields";
+import { DestinationRow } from "./DestinationRow";
 
 type Props = { chosen: Destination | undefined; onChoose: (id: string) => void };
 
@@ -57,11 +57,9 @@ export function DestinationPicker({ chosen, onChoose }: Props): ReactNode {
             <>
               <View style={layout.bleed}>
                 {destinations.map((each) => (
-                  <Row
+                  <DestinationRow
                     key={each.id}
-                    icon="wallet-outline"
-                    title={each.holder_name}
-                    detail={describeKey(each)}
+                    destination={each}
                     end={each.id === chosen?.id && <Icon name="checkmark" />}
                     onPress={() => choose(each.id)}
                   />

@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 import {
   Camera,
   type CameraDevice,
-  getDefaultCameraDevice,
   useCameraPermission,
   usePhotoOutput,
+  VisionCamera,
 } from "react-native-vision-camera";
 
 import { useConnection } from "@/lib/backend/connection";
@@ -20,10 +20,9 @@ function FrontCamera({ onPhoto }: SelfieCameraProps): ReactNode {
   // The library's hook cannot tell "none" from "still looking", so the promise is used.
   const [device, setDevice] = useState<CameraDevice | Trouble>("starting");
   useEffect(() => {
-    getDefaultCameraDevice("front").then(
-      (found) => setDevice(found ?? "missing"),
-      () => setDevice("failed"),
-    );
+    VisionCamera.createDeviceFactory()
+      .then((cameras) => setDevice(cameras.getDefaultCamera("front") ?? "missing"))
+      .catch(() => setDevice("failed"));
   }, []);
   if (typeof device === "string") return <CameraTrouble trouble={device} />;
 
