@@ -1,5 +1,6 @@
 import { readCode } from "../../dev/backend/mail";
 import { backend, PASSWORD, sql } from "../support/backend";
+import { expect } from "./phone";
 
 export async function fillRegistration(
   phone,
@@ -48,6 +49,10 @@ export async function printedPage(phone, name) {
   await frame.evaluate((element) => element.remove());
   const paper = await phone.page.context().newPage();
   await paper.setContent(html);
-  await paper.pdf({ path: `.cache/screens/${name}.pdf` });
+  const pdf = await paper.pdf({ path: `.cache/screens/${name}.pdf` });
+  expect(
+    pdf.toString("latin1").match(/\/Type \/Page\b/g),
+    "no sheet spills onto a second page",
+  ).toHaveLength(1 + (await paper.locator(".sheet").count()));
   return paper;
 }

@@ -23,6 +23,8 @@ const STYLE = `
   p { color: ${colors.muted} }
   .figure { text-align: right; white-space: nowrap }
   .word { white-space: nowrap }
+  .wide { width: 34% }
+  .narrow { width: 20% }
   .value { text-align: right; font-weight: 700 }
   .columns { display: flex; gap: 24px }
   .columns > * { flex: 1 }
@@ -38,7 +40,8 @@ export function linesBlock(title: string, lines: Line[]): string {
   return `<section><h2>${escapeHtml(title)}</h2><table>${rows.join("")}</table></section>`;
 }
 
-export type Column = { name: string; kind: "text" | "word" | "figure" };
+/** Text wraps only in a wide or a narrow column, and their widths are the same on every page. */
+export type Column = { name: string; kind: "wide" | "narrow" | "word" | "figure" };
 
 export function tableBlock(
   title: string,

@@ -21,8 +21,8 @@ export type StatementPaper = Figures & {
 
 const ROW_COLUMNS: Column[] = [
   { name: "Date", kind: "word" },
-  { name: "Description", kind: "text" },
-  { name: "Reference", kind: "text" },
+  { name: "Description", kind: "wide" },
+  { name: "Reference", kind: "narrow" },
   { name: "Type", kind: "word" },
   { name: "Amount", kind: "figure" },
   { name: "Balance", kind: "figure" },
