@@ -184,6 +184,7 @@ test.describe("west of UTC", () => {
 });
 
 test("a refused push permission shows as off in system settings", async ({ phone, page }) => {
+  await page.context().clearPermissions();
   await phone.signIn(await newHolder());
   await phone.tab("Profile");
   await page.getByRole("switch", { name: "Push notifications" }).click();

@@ -79,6 +79,7 @@ function phoneOn(page, errors) {
 }
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern
   errors: async ({}, provide) => {
     const errors = [];
     await provide(errors);

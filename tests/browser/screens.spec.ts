@@ -1,7 +1,8 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 
 import { consultantHistory } from "../../dev/demo/history";
 import { entry, move, newEmail, newHolder, office } from "../support/backend";
+import { scaleText } from "./largeText";
 import { expect, faults, test } from "./phone";
 import { register } from "./steps";
 
@@ -10,6 +11,7 @@ import { register } from "./steps";
 const SIZES = {
   usual: { viewport: { width: 390, height: 844 } },
   small: { viewport: { width: 320, height: 568 }, extreme: true },
+  "large-text": { viewport: { width: 320, height: 568 }, extreme: true, textScale: 2 },
 };
 
 const cutOff = () =>
@@ -30,9 +32,10 @@ const cutOff = () =>
     })
     .map((element) => element.value ?? element.textContent);
 
-for (const [size, { viewport, extreme }] of Object.entries(SIZES)) {
+for (const [size, { viewport, extreme, textScale }] of Object.entries(SIZES)) {
   test.describe(`${size} phone`, () => {
     test.use({ viewport });
+    if (textScale) test.beforeEach(({ page }) => page.addInitScript(scaleText, textScale));
 
     const inspector = (phone) => async (name, text) => {
       await phone.sees(text);
