@@ -40,8 +40,8 @@ main(async () => {
         body { margin: 0; background: ${ground} }
       </style>
       <svg viewBox="-50 -50 100 100" style="display: block"><g transform="scale(${scale})">
-        <text x="-27" y="27" font-family="Mark" font-size="78" fill="${ink}">P</text>
-        <circle cx="16" cy="20" r="7.5" fill="${coin}"/>
+        <text x="-29" y="27" font-family="Mark" font-size="78" fill="${ink}">P</text>
+        <circle cx="21" cy="21" r="6.5" fill="${coin}"/>
       </g></svg>`);
     await page.screenshot({ path: `assets/${name}.png`, omitBackground: ground === colors.clear });
   }
