@@ -91,7 +91,8 @@ async function askPhone(app, filter) {
     const slice = { low: 1, high: page.at(-1).seq - 1, limit: 97, order: "desc" };
     page = await app.readCache((db) => app.readRows(db, filter, money("USD"), slice));
   }
-  return { seqs, ...(await app.readCache((db) => app.readTotals(db, filter, money("USD")))) };
+  const sums = (read) => app.readCache((db) => read(db, filter, money("USD")));
+  return { seqs, ...(await sums(app.readTotals)), ...(await sums(app.readBreakdown)) };
 }
 
 test.each(ZONES)(

@@ -1,20 +1,20 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useMoney } from "@/lib/money/useMoney";
 import { type Filter, narrowings } from "@/lib/statement/filter";
 import type { Totals } from "@/lib/statement/queries";
-import { breakdownLines, summaryLines } from "@/lib/statement/summary";
+import { summaryLines } from "@/lib/statement/summary";
 import type { useSummary } from "@/lib/statement/useSummary";
 import { countOfTransactions } from "@/lib/statement/words";
 import { type Period, periodName } from "@/lib/time/period";
-import { type Color, colors, space } from "@/theme";
+import type { Color } from "@/theme";
 
-import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { layout } from "../ui/layout";
 import { Line } from "../ui/Line";
 import { Txt } from "../ui/Txt";
+import { BreakdownFold } from "./BreakdownFold";
 import { HistoryProgress } from "./HistoryProgress";
 import { MonthChart } from "./MonthChart";
 
@@ -22,7 +22,6 @@ const SWATCHES: Partial<Record<string, Color>> = { in: "brand", out: "soft" };
 
 function Sums({ filter, totals }: { filter: Filter; totals: Totals }): ReactNode {
   const money = useMoney();
-  const [detailed, setDetailed] = useState(false);
   const narrowed = narrowings(filter).length > 0;
   return (
     <>
@@ -42,26 +41,7 @@ function Sums({ filter, totals }: { filter: Filter; totals: Totals }): ReactNode
           swatch={narrowed ? undefined : SWATCHES[key]}
         />
       ))}
-      {!narrowed && (
-        <View style={styles.breakdown}>
-          {detailed && (
-            <View style={[layout.stack, styles.kinds]}>
-              {breakdownLines(totals, money).map(({ key, ...line }) => (
-                <Line key={key} {...line} />
-              ))}
-              <Txt kind="small" color="muted">
-                Each is net of its reversals.
-              </Txt>
-            </View>
-          )}
-          <Button
-            label={detailed ? "Hide breakdown" : "Show breakdown"}
-            look="plain"
-            icon={detailed ? "chevron-up" : "chevron-down"}
-            onPress={() => setDetailed(!detailed)}
-          />
-        </View>
-      )}
+      {!narrowed && <BreakdownFold filter={filter} />}
     </>
   );
 }
@@ -92,13 +72,6 @@ export function SummaryCard({ filter, summary, onPeriod }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  breakdown: {
-    marginBottom: -space.lg,
-    marginTop: space.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-  },
-  kinds: { paddingTop: space.md },
   hidden: { display: "none" },
   /** Holds the totals' place while they are added up, so that the rows below do not jump. */
   room: { height: 175 },

@@ -12,6 +12,8 @@ export function List<Item>(props: Props<Item>): ReactNode {
     <FlashList
       refreshControl={usePull()}
       contentContainerStyle={{ paddingBottom: useSafeAreaInsets().bottom }}
+      // The phones' default. The web's is twice that, which every new filter would pay for.
+      drawDistance={250}
       onEndReachedThreshold={1.5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

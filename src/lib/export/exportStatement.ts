@@ -6,7 +6,7 @@ import { isWholeFrom, type Overview, readOverview } from "../cache/overview";
 import { shareCsv, sharePdf } from "../files/share";
 import type { Money } from "../money/money";
 import type { Filter } from "../statement/filter";
-import { readRows, readTotals, type Totals } from "../statement/queries";
+import { readBreakdown, readRows, readTotals } from "../statement/queries";
 import { boundsOf, isWhole, periodName, wholeOf } from "../time/period";
 import { csvHeading, csvRows } from "./csv";
 import { type Figures, statementHtml } from "./statementHtml";
@@ -20,7 +20,7 @@ type Job = {
   signal: AbortSignal;
   onProgress: (fraction: number) => void;
 };
-type Snapshot = { overview: Overview; totals: Totals; months: Figures[] };
+type Snapshot = Figures & { overview: Overview; months: Figures[] };
 
 const notWhole = (): Failure =>
   new Failure("refused", {
@@ -30,6 +30,11 @@ const notWhole = (): Failure =>
 /** One job on the cache, so that every figure is of the same moment. */
 function takeSnapshot({ filter, money }: Job, format: ExportFormat): Promise<Snapshot> {
   return readCache(async (db) => {
+    const figuresOf = async (part: Filter): Promise<Figures> => ({
+      filter: part,
+      totals: await readTotals(db, part, money),
+      breakdown: await readBreakdown(db, part, money),
+    });
     const { period } = filter;
     const overview = await readOverview(db);
     if (!overview || !isWholeFrom(overview, boundsOf(period).start)) throw notWhole();
@@ -38,10 +43,10 @@ function takeSnapshot({ filter, money }: Job, format: ExportFormat): Promise<Sna
       for (let index = 0; index < 12; index += 1) {
         const month = { ...filter, period: wholeOf("month", period.from, index) };
         if (boundsOf(month.period).start > Date.now()) break;
-        months.push({ filter: month, totals: await readTotals(db, month, money) });
+        months.push(await figuresOf(month));
       }
     }
-    return { overview, months, totals: await readTotals(db, filter, money) };
+    return { overview, months, ...(await figuresOf(filter)) };
   });
 }
 
@@ -80,8 +85,5 @@ export async function exportStatement(format: ExportFormat, job: Job): Promise<v
     snapshot.totals.count > MAX_PDF_ROWS
       ? null
       : (await mapRows(job, snapshot, (chunk) => chunk)).flat();
-  return sharePdf(
-    `${name}.pdf`,
-    statementHtml({ ...snapshot, filter, rows }, snapshot.overview, money),
-  );
+  return sharePdf(`${name}.pdf`, statementHtml({ ...snapshot, rows }, snapshot.overview, money));
 }

@@ -3,7 +3,7 @@ import type { Transaction } from "@/types/ledger";
 import type { Overview } from "../cache/overview";
 import type { Money } from "../money/money";
 import { type Filter, narrowings } from "../statement/filter";
-import type { Totals } from "../statement/queries";
+import type { Breakdown, Totals } from "../statement/queries";
 import { breakdownLines, summaryLines } from "../statement/summary";
 import { signedAmount } from "../statement/transactions";
 import { countOfTransactions, TYPE_NAMES } from "../statement/words";
@@ -11,7 +11,7 @@ import { fullDate } from "../time/format";
 import { periodName } from "../time/period";
 import { type Column, columns, linesBlock, note, paper, tableBlock } from "./paper";
 
-export type Figures = { filter: Filter; totals: Totals };
+export type Figures = { filter: Filter; totals: Totals; breakdown: Breakdown };
 export type StatementPaper = Figures & {
   /** A year's figures by month; otherwise empty. */
   months: Figures[];
@@ -69,9 +69,9 @@ function rowTables(rows: Transaction[], roomOnFirst: number, money: Money): stri
 }
 
 function monthTable(months: Figures[], money: Money): string[] {
-  const lines = months.map(({ filter, totals }) => [
+  const lines = months.map(({ filter, totals, breakdown }) => [
     { label: "Month", value: periodName(filter.period) },
-    ...breakdownLines(totals, money),
+    ...breakdownLines(breakdown, money),
     ...summaryLines(filter, totals, money).slice(-1),
   ]);
   const heads = lines[0]?.map(({ label }, i): Column => ({
@@ -90,7 +90,7 @@ function monthTable(months: Figures[], money: Money): string[] {
 }
 
 export function statementHtml(
-  { filter, totals, months, rows }: StatementPaper,
+  { filter, totals, breakdown, months, rows }: StatementPaper,
   overview: Overview,
   money: Money,
 ): string {
@@ -107,7 +107,7 @@ export function statementHtml(
     [
       columns(
         linesBlock("Summary", summaryLines(filter, totals, money)),
-        linesBlock("By kind, net of reversals", breakdownLines(totals, money)),
+        linesBlock("By kind, net of reversals", breakdownLines(breakdown, money)),
       ),
       ...monthTable(months, money),
       note(

@@ -1,9 +1,13 @@
 import type { Money } from "../money/money";
 import { type Filter, narrowings } from "./filter";
-import type { Totals } from "./queries";
+import type { Breakdown, Totals } from "./queries";
 import { DIRECTION_NAMES } from "./words";
 
-export type SummaryLine = { key: keyof Totals | "net"; label: string; value: string };
+export type SummaryLine = {
+  key: keyof Totals | keyof Breakdown | "net";
+  label: string;
+  value: string;
+};
 
 const KINDS = {
   credit: "Earned",
@@ -29,7 +33,7 @@ export function summaryLines(filter: Filter, totals: Totals, money: Money): Summ
   ];
 }
 
-export function breakdownLines(totals: Totals, money: Money): SummaryLine[] {
+export function breakdownLines(breakdown: Breakdown, money: Money): SummaryLine[] {
   const keys = Object.keys(KINDS) as (keyof typeof KINDS)[];
-  return keys.map((key) => ({ key, label: KINDS[key], value: money.signed(totals[key]) }));
+  return keys.map((key) => ({ key, label: KINDS[key], value: money.signed(breakdown[key]) }));
 }

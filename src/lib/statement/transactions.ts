@@ -20,7 +20,7 @@ export function selectTransactions(
 }
 
 /** SQL for the available balance just before an instant: one step in the index. */
-export function balanceBefore(instant: string): string {
+export function balanceBefore(instant: number | string): string {
   return `coalesce((select balance_after_minor from transactions
     where occurred_at < ${instant} order by occurred_at desc, seq desc limit 1), 0)`;
 }

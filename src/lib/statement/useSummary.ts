@@ -4,7 +4,14 @@ import { useOverview } from "../cache/useOverview";
 import { useMoney } from "../money/useMoney";
 import { boundsOf, type Period } from "../time/period";
 import type { Filter } from "./filter";
-import { type Flow, readFlows, readTotals, type Totals } from "./queries";
+import {
+  type Breakdown,
+  type Flow,
+  readBreakdown,
+  readFlows,
+  readTotals,
+  type Totals,
+} from "./queries";
 
 export function useIsWhole(period: Period): boolean {
   return isWholeFrom(useOverview(), boundsOf(period).start);
@@ -20,6 +27,13 @@ export function useSummary(filter: Filter): { filter: Filter; totals: Totals } |
     { keep: true },
   );
   return whole ? summary : null;
+}
+
+export function useBreakdown(filter: Filter): Breakdown | undefined {
+  const money = useMoney();
+  return useCache(["breakdown", filter, money.decimal], (db) => readBreakdown(db, filter, money), {
+    keep: true,
+  });
 }
 
 /** `flow` is null for a month that is still arriving. */
