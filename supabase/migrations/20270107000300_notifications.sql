@@ -5,19 +5,22 @@ create table public.notification_prefs (
   marketing boolean not null default false
 );
 
+create domain private.notification_kind as text
+  check (value in ('withdrawal_status', 'verification', 'security', 'recognition', 'general'));
+create domain private.push_state as text check (value in ('waiting', 'sent', 'skipped'));
+
 -- The inbox, and the outbox for push.
 create table public.notifications (
   id uuid primary key default gen_random_uuid(),
   account_id uuid not null references public.accounts,
   revision bigint not null,
-  kind text not null
-    check (kind in ('withdrawal_status', 'verification', 'security', 'recognition', 'general')),
+  kind private.notification_kind not null,
   title text not null,
   body text not null,
   target_ref text,
   marketing boolean not null default false,
   read boolean not null default false,
-  push_state text not null default 'waiting' check (push_state in ('waiting', 'sent', 'skipped')),
+  push_state private.push_state not null default 'waiting',
   push_claimed_at timestamptz,
   created_at timestamptz not null default clock_timestamp(),
   unique (account_id, revision)
@@ -25,14 +28,15 @@ create table public.notifications (
 create index on public.notifications (created_at) where push_state = 'waiting';
 
 -- The text can show on a locked screen, so it never names an amount or a payout key.
+-- A caller that has just raised the revision passes it, which spares a second write to the wallet.
 create function private.notify(
   p_account_id uuid, p_kind text, p_title text, p_body text, p_target_ref text,
-  p_push boolean default true, p_marketing boolean default false
+  p_push boolean default true, p_marketing boolean default false, p_revision bigint default null
 ) returns void language plpgsql as $$
 begin
   insert into public.notifications (account_id, revision, kind, title, body, target_ref, marketing, push_state)
-  values (p_account_id, private.touch(p_account_id), p_kind, p_title, p_body, p_target_ref, p_marketing,
-    case when p_push then 'waiting' else 'skipped' end);
+  values (p_account_id, coalesce(p_revision, private.touch(p_account_id)), p_kind, p_title, p_body,
+    p_target_ref, p_marketing, case when p_push then 'waiting' else 'skipped' end);
 end $$;
 
 create function private.stamp_revision() returns trigger

@@ -1,3 +1,10 @@
+-- Domains, because Postgres caches their checks and parses a table's own anew for every statement.
+create domain private.withdrawal_status as text
+  check (value in ('requested', 'under_review', 'approved', 'paid', 'rejected', 'cancelled'));
+create domain private.transaction_type as text
+  check (value in ('credit', 'debit', 'withdrawal', 'fee', 'reversal', 'bonus'));
+create domain private.direction as text check (value in ('in', 'out'));
+
 create table public.withdrawals (
   id uuid primary key,
   account_id uuid not null references public.wallets,
@@ -12,8 +19,7 @@ create table public.withdrawals (
   destination jsonb not null,
   -- The request's `withdrawal` row in the ledger. Its `fee` row, if any, is the next.
   first_seq bigint not null,
-  status text not null
-    check (status in ('requested', 'under_review', 'approved', 'paid', 'rejected', 'cancelled')),
+  status private.withdrawal_status not null,
   status_reason text,
   payout_reference text,
   history jsonb not null default '[]',
@@ -38,8 +44,8 @@ create table public.transactions (
   id uuid primary key default gen_random_uuid(),
   account_id uuid not null references public.wallets,
   seq bigint not null,
-  type text not null check (type in ('credit', 'debit', 'withdrawal', 'fee', 'reversal', 'bonus')),
-  direction text not null check (direction in ('in', 'out')),
+  type private.transaction_type not null,
+  direction private.direction not null,
   amount_minor bigint not null check (amount_minor > 0),
   balance_after_minor bigint not null check (balance_after_minor >= 0),
   description text not null,
@@ -52,7 +58,8 @@ create table public.transactions (
   by_office boolean not null,
   unique (account_id, seq)
 );
-create unique index on public.transactions (account_id, lower(reference)) where by_office;
+-- One key and not two columns, or the planner may search all the account's rows by (account_id, seq).
+create unique index on public.transactions ((account_id::text || lower(reference))) where by_office;
 create unique index on public.transactions (reverses_id) where reverses_id is not null;
 
 create function private.keep_ledger() returns trigger

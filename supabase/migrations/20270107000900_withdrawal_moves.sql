@@ -46,7 +46,7 @@ begin
       when 'rejected' then 'The club rejected %s. The money is back in your balance.'
       when 'cancelled' then 'You cancelled %s. The money is back in your balance.'
     end, request.reference),
-    'withdrawal:' || request.id, p_push);
+    'withdrawal:' || request.id, p_push, p_revision => request.revision);
 end $$;
 
 -- Cancelling twice succeeds, so that a lost reply can be retried.
