@@ -1,5 +1,27 @@
-import { move, newHolder, publishTerms, sql, withClub } from "../support/backend";
+import { readCode } from "../../dev/backend/mail";
+import {
+  backend,
+  move,
+  newEmail,
+  newHolder,
+  publishTerms,
+  sql,
+  withClub,
+} from "../support/backend";
 import { expect, test } from "./phone";
+import { register } from "./steps";
+
+test("where the club verifies new accounts, the code leads to Verification", ({ phone }) =>
+  withClub({ verification_required: true }, async () => {
+    const email = newEmail();
+    await register(phone, { email });
+    await phone.sees("We sent a 6-digit code");
+    await phone.field("Code").fill(await readCode(backend, email));
+    await phone.tap("Verify");
+    await expect(phone.part("step selfie")).toContainText("Pending");
+    await phone.tap("Back");
+    await phone.sees("No transactions yet");
+  }));
 
 test("a fee that changed before Confirm is shown, and asked about again", async ({ phone }) => {
   const holder = await newHolder({ balance: 10000 });

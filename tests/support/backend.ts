@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { randomInt, randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 
 import pg from "pg";
@@ -55,7 +55,8 @@ export const move = (id, status, more = {}) =>
   });
 
 export async function publishTerms(body = readFileSync("dev/demo/terms.txt", "utf8")) {
-  const version = randomUUID().slice(0, 6);
+  // Like a real version, it can be mistaken for a number.
+  const version = `${randomInt(1e9)}.0`;
   await office("office_publish_terms", { p_version: version, p_body: body });
   return version;
 }
