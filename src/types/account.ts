@@ -33,7 +33,6 @@ const recognitionSchema = z.object({
   /** Tier changes, oldest first. */
   history: z.array(z.object({ tier, at: instant })),
 });
-export type Recognition = z.infer<typeof recognitionSchema>;
 
 const stepSchema = z.object({
   kind: z.enum(["terms", "selfie", "signature"]),

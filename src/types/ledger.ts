@@ -7,7 +7,6 @@ export const walletSchema = z.object({
   available_minor: minor,
   pending_minor: minor,
 });
-export type Wallet = z.infer<typeof walletSchema>;
 
 export const TRANSACTION_TYPES = [
   "credit",

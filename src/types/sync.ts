@@ -7,7 +7,7 @@ import { transactionSchema, walletSchema } from "./ledger";
 import { withdrawalSchema } from "./withdrawal";
 
 /** `revision` rises with every change to the account; `seq` is its newest transaction, or 0. */
-export const cursorSchema = z.object({ revision: z.int(), seq: z.int() });
+const cursorSchema = z.object({ revision: z.int(), seq: z.int() });
 export type Cursor = z.infer<typeof cursorSchema>;
 
 /** Set when a list was cut short: rows between the caller's cursor and this key were left out. */

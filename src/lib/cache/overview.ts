@@ -15,7 +15,7 @@ const standingSchema = changesSchema.pick({ cursor: true, club: true, wallet: tr
 export type Standing = z.infer<typeof standingSchema>;
 
 /** Set while older transactions are still arriving. Rows from `seq` on are all here. */
-export type PartialHistory = { seq: number; since: number; fraction: number };
+type PartialHistory = { seq: number; since: number; fraction: number };
 
 export type Overview = Standing & { partial: PartialHistory | null };
 

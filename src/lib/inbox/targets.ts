@@ -13,7 +13,7 @@ const SCREENS = new Map<string, Href>([
 ]);
 
 /** The screen that an inbox item or a push opens. An unknown target opens the inbox. */
-export function screenFor(targetRef: string | null): Href {
+function screenFor(targetRef: string | null): Href {
   const withdrawalId = targetRef?.match(/^withdrawal:([\da-f-]{36})$/)?.[1];
   if (withdrawalId) return `/withdrawals/${withdrawalId}`;
   return SCREENS.get(targetRef ?? "") ?? "/notifications";

@@ -9,7 +9,7 @@ import { amountForNet, amountProblem } from "./quote";
 import { useWithdrawals } from "./useWithdrawals";
 
 /** Whether the typed figure is what leaves the balance or what arrives. */
-export type AmountSide = "gross" | "net";
+type AmountSide = "gross" | "net";
 
 type Draft = {
   side: AmountSide;
