@@ -10,6 +10,12 @@ import type { Backend } from "../backend/instance";
 import { readCode } from "../backend/mail";
 import { FakeGateway } from "../push/fakeGateway";
 
+const pointsSchema = z
+  .string()
+  .regex(/^\d+([,. ]\d{3})*$/, "Points are a whole number, such as 1200")
+  .transform((typed) => Number(typed.replace(/\D/g, "")))
+  .optional();
+
 /** Each key is the command's usage: its name, then <required> and [optional] words. */
 export function officeCommands(
   backend: Backend,
@@ -98,15 +104,13 @@ export function officeCommands(
       points,
       next,
       status,
-    ) => {
-      const count = z.coerce.number().int().optional();
-      return about(email, "office_set_recognition", {
+    ) =>
+      about(email, "office_set_recognition", {
         p_tier: tier,
-        p_points: count.parse(points),
-        p_next_tier_points: count.parse(next),
+        p_points: pointsSchema.parse(points),
+        p_next_tier_points: pointsSchema.parse(next),
         p_role_status: status,
-      });
-    },
+      }),
     "notify <email|everyone> <title> <body> [marketing]": async (email, title, body, marketing) =>
       office("office_notify", {
         p_account_id: email === "everyone" ? null : await accountId(email),
