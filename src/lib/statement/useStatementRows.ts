@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 
 import type { Transaction } from "@/types/ledger";
 
@@ -48,10 +48,12 @@ export function useStatementRows(
     placeholderData: keepPreviousData,
     throwOnError: true,
   });
-  const grouped = useMemo(() => groupByDay(data?.pages.flat() ?? []), [data]);
+  // Rows are drawn in slices, which lets typing and the query for totals go on meanwhile.
+  const drawn = useDeferredValue(data);
+  const grouped = useMemo(() => groupByDay(drawn?.pages.flat() ?? []), [drawn]);
   return {
     ...grouped,
-    settled: data !== undefined && !isPlaceholderData,
+    settled: drawn !== undefined && drawn === data && !isPlaceholderData,
     loadMore: () => {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },

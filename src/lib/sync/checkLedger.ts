@@ -32,8 +32,9 @@ export async function checkNewest(db: Database, { cursor, wallet }: Standing): P
 }
 
 const SLICE = 2_000;
+const REST_MS = 100;
 
-/** Checks all that is stored, a slice at a time so that screens can read in between. */
+/** Checks all that is stored, resting between slices so that screens seldom wait behind one. */
 export async function checkStoredLedger(): Promise<void> {
   let next: number | null = Infinity;
   while (next !== null) {
@@ -47,6 +48,7 @@ export async function checkStoredLedger(): Promise<void> {
       await checkRows(db, low, high);
       return low - 1;
     });
+    await new Promise((resolve) => setTimeout(resolve, REST_MS));
   }
 }
 
