@@ -48,7 +48,7 @@ create function pg_temp.reverse(p_of text, p_as text, p_amount int) returns json
 $$;
 select throws_like($$select pg_temp.reverse('B', 'RB', 2999)$$, '%same amount%');
 select pg_temp.reverse('B', 'RB', 3000) is null as ignored \gset
-select results_eq($$select direction, reverses_type, balance_after_minor::int from mine where reference = 'RB'$$,
+select results_eq($$select direction::text, reverses_type, balance_after_minor::int from mine where reference = 'RB'$$,
   $$values ('in', 'debit', 10500)$$, 'a reversal runs against its row');
 select throws_like($$select pg_temp.reverse('B', 'RB2', 3000)$$, '%already reversed%');
 
