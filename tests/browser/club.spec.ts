@@ -8,6 +8,7 @@ import {
   sql,
   withClub,
 } from "../support/backend";
+import { inspector } from "./inspector";
 import { expect, test } from "./phone";
 import { register } from "./steps";
 
@@ -44,7 +45,7 @@ test("new terms come before Home, but not offline, and short ones need no scroll
   await phone.signIn(await newHolder());
   const version = await publishTerms("Be kind.");
   await page.reload();
-  await phone.sees(`Version ${version}`);
+  await inspector(phone)("new-terms", `Version ${version}`);
   await expect(phone.button("Sign out")).toBeVisible();
   await phone.setOffline(true);
   await phone.sees("Available ·");
@@ -95,5 +96,5 @@ test("the club's own pace sets the expected time, and a request well past it say
     await page.goto(`/withdrawals/${fresh}`);
     await phone.sees("Usually by");
     await page.goto(`/withdrawals/${late}`);
-    await phone.sees("Contact help@example.com and quote W-");
+    await inspector(phone)("withdrawal-overdue", "Contact help@example.com and quote W-");
   }));

@@ -1,12 +1,9 @@
-import { AxeBuilder } from "@axe-core/playwright";
-
 import { consultantHistory } from "../../dev/demo/history";
 import { entry, move, newEmail, newHolder, office } from "../support/backend";
+import { inspector } from "./inspector";
 import { scaleText } from "./largeText";
 import { expect, faults, test } from "./phone";
 import { register } from "./steps";
-
-// Walks every screen, checks it, and leaves its picture in .cache/screens for a person to look at.
 
 const SIZES = {
   usual: { viewport: { width: 390, height: 844 } },
@@ -14,48 +11,10 @@ const SIZES = {
   "large-text": { viewport: { width: 320, height: 568 }, extreme: true, textScale: 2 },
 };
 
-const cutOff = () =>
-  [...document.querySelectorAll("div[dir], input")]
-    .filter(
-      (element) => element.checkVisibility() && !element.closest("[inert], [aria-hidden=true]"),
-    )
-    .filter((element) => {
-      const { left, right } = element.getBoundingClientRect();
-      const amount =
-        element.inputMode === "decimal" ||
-        (element.tagName === "DIV" && /\d/.test(element.textContent));
-      return (
-        left < -1 ||
-        right > innerWidth + 1 ||
-        (amount && element.scrollWidth > element.clientWidth + 1)
-      );
-    })
-    .map((element) => element.value ?? element.textContent);
-
 for (const [size, { viewport, extreme, textScale }] of Object.entries(SIZES)) {
   test.describe(`${size} phone`, () => {
     test.use({ viewport });
     if (textScale) test.beforeEach(({ page }) => page.addInitScript(scaleText, textScale));
-
-    const inspector = (phone) => async (name, text) => {
-      await phone.sees(text);
-      await phone.page.screenshot({
-        path: `.cache/screens/${size}/${name}.png`,
-        animations: "disabled",
-      });
-      expect.soft(await phone.page.evaluate(cutOff), `${name}: text cut off`).toEqual([]);
-      if (extreme) return;
-      const { violations } = await new AxeBuilder({ page: phone.page }).setLegacyMode().analyze();
-      const serious = violations.filter(
-        ({ impact }) => impact === "serious" || impact === "critical",
-      );
-      expect
-        .soft(
-          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-          `${name}: axe`,
-        )
-        .toEqual([]);
-    };
 
     async function consultant() {
       const fullName = extreme
@@ -84,7 +43,7 @@ for (const [size, { viewport, extreme, textScale }] of Object.entries(SIZES)) {
     }
 
     test("signed-out screens", async ({ phone, page }) => {
-      const look = inspector(phone);
+      const look = inspector(phone, size);
       await page.goto("/");
       await look("welcome", "Create account");
       await phone.tap("Sign in");
@@ -101,7 +60,7 @@ for (const [size, { viewport, extreme, textScale }] of Object.entries(SIZES)) {
     });
 
     test("portfolio screens", async ({ phone }) => {
-      const look = inspector(phone);
+      const look = inspector(phone, size);
       const holder = await consultant();
       await move(await holder.withdraw(30000), "under_review");
       await phone.signIn(holder);
@@ -135,7 +94,7 @@ for (const [size, { viewport, extreme, textScale }] of Object.entries(SIZES)) {
     });
 
     test("withdrawal screens", async ({ phone, page }) => {
-      const look = inspector(phone);
+      const look = inspector(phone, size);
       const holder = await consultant();
       const [paid, rejected] = [await holder.withdraw(45000), await holder.withdraw(25000)];
       await move(paid, "under_review");
@@ -171,7 +130,7 @@ for (const [size, { viewport, extreme, textScale }] of Object.entries(SIZES)) {
     });
 
     test("account screens", async ({ phone, page, context }) => {
-      const look = inspector(phone);
+      const look = inspector(phone, size);
       const holder = await consultant();
       await holder.update({ p_verification_required: true });
       await phone.signIn(holder);
@@ -202,7 +161,7 @@ for (const [size, { viewport, extreme, textScale }] of Object.entries(SIZES)) {
     });
 
     test("empty and failed screens", async ({ phone, page }) => {
-      const look = inspector(phone);
+      const look = inspector(phone, size);
       const holder = await newHolder();
       await page.route("**/rpc/sync", faults.status(500));
       const signedIn = phone.signIn(holder);
