@@ -6,7 +6,10 @@ import { usePull } from "./usePull";
 
 type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
-/** An endless, virtualised list that syncs when pulled. */
+/**
+ * An endless, virtualised list that syncs when pulled. Never change its data in a transition or a
+ * deferred value: FlashList drops its layouts as it renders, and a scroll before the commit throws.
+ */
 export function List<Item>(props: Props<Item>): ReactNode {
   return (
     <FlashList

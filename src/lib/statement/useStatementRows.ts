@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 
 import type { Transaction } from "@/types/ledger";
 
@@ -48,12 +48,10 @@ export function useStatementRows(
     placeholderData: keepPreviousData,
     throwOnError: true,
   });
-  // Rows are drawn in slices, which lets typing and the query for totals go on meanwhile.
-  const drawn = useDeferredValue(data);
-  const grouped = useMemo(() => groupByDay(drawn?.pages.flat() ?? []), [drawn]);
+  const grouped = useMemo(() => groupByDay(data?.pages.flat() ?? []), [data]);
   return {
     ...grouped,
-    settled: drawn !== undefined && drawn === data && !isPlaceholderData,
+    settled: data !== undefined && !isPlaceholderData,
     loadMore: () => {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },
