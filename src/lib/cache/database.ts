@@ -19,7 +19,10 @@ let connection: Database | undefined;
 async function open(): Promise<Database> {
   const db = await openDatabaseAsync(FILE);
   try {
-    await db.execAsync("pragma journal_mode = wal; pragma cache_size = -16000");
+    // Large pages halve the time of a first search, which reads the whole table from disk.
+    await db.execAsync(
+      "pragma page_size = 32768; pragma journal_mode = wal; pragma cache_size = -16000",
+    );
     await migrate(db);
   } catch (error) {
     await db.closeAsync();
