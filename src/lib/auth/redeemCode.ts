@@ -4,8 +4,8 @@ import { z } from "zod";
 import { authFailure, callAuth } from "../backend/callAuth";
 import { Failure, ignoring } from "../backend/failure";
 import { invoke, readReply } from "../backend/reply";
-import { keepTarget } from "../inbox/targets";
 import { saveFlags } from "../storage/flags";
+import { noteRegistration } from "../verification/useFirstVerification";
 import { type AwaitedCode, MAX_WRONG_CODES, RESEND_AFTER_MS } from "./awaitedCode";
 import { signIn } from "./signIn";
 
@@ -33,11 +33,6 @@ async function verify(client: SupabaseClient, awaited: AwaitedCode, typed: Typed
   throw new Failure("refused", { code: failure.code, message });
 }
 
-async function needsVerification(client: SupabaseClient): Promise<boolean> {
-  const reply = await client.from("accounts").select("verification_required").single();
-  return readReply(reply, z.object({ verification_required: z.boolean() })).verification_required;
-}
-
 /**
  * Turns an e-mailed code into a password sign-in. A code works once, so pass the same throwaway
  * client to try again: it picks up after the step that failed.
@@ -61,8 +56,7 @@ export async function redeemCode(
 
   const { error } = await auth.signOut({ scope: "others" });
   if (error) throw authFailure(error);
-  const verifyNext = awaited.purpose === "signup" && (await needsVerification(client));
   await signIn(awaited.email, password);
-  if (verifyNext) keepTarget("verification");
+  if (awaited.purpose === "signup") noteRegistration();
   await auth.signOut({ scope: "local" });
 }
