@@ -6,13 +6,13 @@ import { boundsOf, type Period } from "../time/period";
 import type { Filter } from "./filter";
 import { searchCondition } from "./search";
 import { balanceBefore, selectTransactions } from "./transactions";
+import { KIND_NAMES } from "./words";
 
 export type Flow = { in: number; out: number };
 export type Totals = Flow & { count: number; opening: number; closing: number };
 
-const KINDS = ["credit", "bonus", "debit", "fee", "withdrawal"] as const;
 /** Each kind is signed and net of its reversals, so together they equal in minus out. */
-export type Breakdown = Record<(typeof KINDS)[number], number>;
+export type Breakdown = Record<keyof typeof KIND_NAMES, number>;
 
 /** Rows from `low` to `high` in posting order, both included. */
 export type Slice = { low: number; high: number; limit: number; order: "asc" | "desc" };
@@ -91,7 +91,7 @@ export function readTotals(db: Database, filter: Filter, money: Money): Promise<
 }
 
 export function readBreakdown(db: Database, filter: Filter, money: Money): Promise<Breakdown> {
-  const nets = KINDS.map(
+  const nets = Object.keys(KIND_NAMES).map(
     (kind) => `coalesce(sum(iif(direction = 'in', amount_minor, -amount_minor))
       filter (where coalesce(reverses_type, type) = '${kind}'), 0) as ${kind}`,
   );

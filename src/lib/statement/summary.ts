@@ -1,21 +1,13 @@
 import type { Money } from "../money/money";
 import { type Filter, narrowings } from "./filter";
 import type { Breakdown, Totals } from "./queries";
-import { DIRECTION_NAMES } from "./words";
+import { DIRECTION_NAMES, KIND_NAMES } from "./words";
 
 export type SummaryLine = {
   key: keyof Totals | keyof Breakdown | "net";
   label: string;
   value: string;
 };
-
-const KINDS = {
-  credit: "Earned",
-  bonus: "Bonuses",
-  debit: "Debits",
-  fee: "Fees",
-  withdrawal: "Withdrawn",
-} as const;
 
 /** The lines that add up, the last being their result. The screen and the PDF show the same ones. */
 export function summaryLines(filter: Filter, totals: Totals, money: Money): SummaryLine[] {
@@ -34,6 +26,6 @@ export function summaryLines(filter: Filter, totals: Totals, money: Money): Summ
 }
 
 export function breakdownLines(breakdown: Breakdown, money: Money): SummaryLine[] {
-  const keys = Object.keys(KINDS) as (keyof typeof KINDS)[];
-  return keys.map((key) => ({ key, label: KINDS[key], value: money.signed(breakdown[key]) }));
+  const keys = Object.keys(KIND_NAMES) as (keyof Breakdown)[];
+  return keys.map((key) => ({ key, label: KIND_NAMES[key], value: money.signed(breakdown[key]) }));
 }

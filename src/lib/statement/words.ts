@@ -9,6 +9,15 @@ export const TYPE_NAMES: Record<TransactionType, string> = {
   reversal: "Reversal",
 };
 
+/** The kinds that a breakdown sums, in the order that it shows them. */
+export const KIND_NAMES = {
+  credit: "Earned",
+  bonus: "Bonuses",
+  debit: "Debits",
+  fee: "Fees",
+  withdrawal: "Withdrawn",
+} as const;
+
 export const DIRECTION_NAMES: Record<Direction, string> = { in: "Money in", out: "Money out" };
 
 export function countOfTransactions(count: number): string {
