@@ -31,6 +31,13 @@ export function findProgram(...names: string[]): string | undefined {
   return spawnSync("which", names, { encoding: "utf8" }).stdout.split("\n")[0] || undefined;
 }
 
+/** The step that `only` names, or without it all of them. */
+export function chooseSteps<Step>(steps: Record<string, Step>, only?: string): [string, Step][] {
+  const chosen = Object.entries(steps).filter(([name]) => !only || name === only);
+  if (chosen.length === 0) throw new Error(`The steps are: ${Object.keys(steps).join(", ")}`);
+  return chosen;
+}
+
 /** Runs a command's body, and shows a failure as its message alone. */
 export function main(body: () => Promise<void>): void {
   body().catch((error: Error) => {

@@ -4,7 +4,7 @@ import { type Backend, supabaseCli } from "./backend/instance";
 import { startBackend } from "./backend/start";
 import { exportWeb, requireChromium } from "./browser";
 import { checkNativeSettings, checkPhoneBundles } from "./phoneBuilds";
-import { main, run } from "./shell";
+import { chooseSteps, main, run } from "./shell";
 
 // `npm test` runs every step. `npm test -- browser -g "check 5"` runs one, and hands it the rest.
 const [only, ...extra] = process.argv.slice(2);
@@ -57,8 +57,7 @@ const STEPS: Record<string, () => Promise<unknown>> = {
 };
 
 main(async () => {
-  const steps = Object.entries(STEPS).filter(([name]) => !only || name === only);
-  if (steps.length === 0) throw new Error(`The steps are: ${Object.keys(STEPS).join(", ")}`);
+  const steps = chooseSteps(STEPS, only);
   if (!only || only === "browser") await requireChromium();
   try {
     for (const [name, step] of steps) {
