@@ -1,24 +1,13 @@
-import { readCode } from "../../dev/backend/mail";
-import {
-  backend,
-  move,
-  newEmail,
-  newHolder,
-  publishTerms,
-  sql,
-  withClub,
-} from "../support/backend";
+import { move, newEmail, newHolder, publishTerms, sql, withClub } from "../support/backend";
 import { inspector } from "./inspector";
 import { expect, test } from "./phone";
-import { register } from "./steps";
+import { enterCode, register } from "./steps";
 
 test("where the club verifies new accounts, the code leads to Verification", ({ phone }) =>
   withClub({ verification_required: true }, async () => {
     const email = newEmail();
     await register(phone, { email });
-    await phone.sees("We sent a 6-digit code");
-    await phone.field("Code").fill(await readCode(backend, email));
-    await phone.tap("Verify");
+    await enterCode(phone, email);
     await expect(phone.part("step selfie")).toContainText("Pending");
     await phone.tap("Back");
     await phone.sees("No transactions yet");

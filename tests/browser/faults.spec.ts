@@ -1,8 +1,7 @@
-import { readCode } from "../../dev/backend/mail";
 import { submitSignIn } from "../../dev/browser";
-import { backend, newEmail, newHolder, PASSWORD } from "../support/backend";
+import { newEmail, newHolder, PASSWORD } from "../support/backend";
 import { expect, faults, test } from "./phone";
-import { register } from "./steps";
+import { enterCode, register } from "./steps";
 
 const stepState = (kind) => async (holder) =>
   (await holder.rows("verification_steps")).find((step) => step.kind === kind).state;
@@ -188,9 +187,7 @@ test("registration picks up after a fault, though its code works only once", asy
   await failInTurn(page, "**/finish-registration", [faults.lostReply]);
   await register(phone, { email });
   await retry(page).click();
-  await phone.sees("We sent a 6-digit code");
-  await phone.field("Code").fill(await readCode(backend, email));
-  await phone.tap("Verify");
+  await enterCode(phone, email);
   await retry(page).click();
   await phone.sees("No transactions yet");
 });
@@ -199,9 +196,7 @@ test("a code whose reply was lost still ends in a sign-in", async ({ phone, page
   const email = newEmail();
   await failInTurn(page, /\/verify/, [faults.lostReply]);
   await register(phone, { email });
-  await phone.sees("We sent a 6-digit code");
-  await phone.field("Code").fill(await readCode(backend, email));
-  await phone.tap("Verify");
+  await enterCode(phone, email);
   await retry(page).click();
   await phone.sees("No transactions yet");
 });

@@ -26,6 +26,12 @@ export async function register(phone, details) {
   await phone.tap("Create account");
 }
 
+export async function enterCode(phone, email) {
+  await phone.sees("We sent a 6-digit code");
+  await phone.field("Code").fill(await readCode(backend, email));
+  await phone.tap("Verify");
+}
+
 export async function wrongCode(email) {
   return (await readCode(backend, email)) === "000000" ? "111111" : "000000";
 }
