@@ -1,6 +1,6 @@
 import { move, newEmail, newHolder, publishTerms, sql, withClub } from "../support/backend";
-import { inspector } from "./inspector";
 import { expect, test } from "./phone";
+import { createScreenChecker } from "./screenChecker";
 import { enterCode, register } from "./steps";
 
 test("where the club verifies new accounts, the code leads to Verification", ({ phone }) =>
@@ -34,7 +34,8 @@ test("new terms come before Home, but not offline, and short ones need no scroll
   await phone.signIn(await newHolder());
   const version = await publishTerms("Be kind.");
   await page.reload();
-  await inspector(phone)("new-terms", `Version ${version}`);
+  const checkScreen = createScreenChecker(phone);
+  await checkScreen("new-terms", `Version ${version}`);
   await expect(phone.button("Sign out")).toBeVisible();
   await phone.setOffline(true);
   await phone.sees("Available ·");
@@ -85,5 +86,6 @@ test("the club's own pace sets the expected time, and a request well past it say
     await page.goto(`/withdrawals/${fresh}`);
     await phone.sees("Usually by");
     await page.goto(`/withdrawals/${late}`);
-    await inspector(phone)("withdrawal-overdue", "Contact help@example.com and quote W-");
+    const checkScreen = createScreenChecker(phone);
+    await checkScreen("withdrawal-overdue", "Contact help@example.com and quote W-");
   }));

@@ -1,8 +1,8 @@
 import { consultantHistory } from "../../dev/demo/history";
 import { entry, move, newEmail, newHolder, office } from "../support/backend";
-import { inspector } from "./inspector";
 import { scaleText } from "./largeText";
 import { expect, faults, test } from "./phone";
+import { createScreenChecker } from "./screenChecker";
 import { register } from "./steps";
 
 const SIZES = {
@@ -42,59 +42,65 @@ for (const [size, { viewport, extreme, textScale }] of Object.entries(SIZES)) {
       return holder;
     }
 
-    test("signed-out screens", async ({ phone, page }) => {
-      const look = inspector(phone, size);
+    test("sign-in and password reset screens", async ({ phone, page }) => {
+      const checkScreen = createScreenChecker(phone, size);
       await page.goto("/");
-      await look("welcome", "Create account");
+      await checkScreen("welcome", "Create account");
       await phone.tap("Sign in");
-      await look("sign-in", "Forgot password");
+      await checkScreen("sign-in", "Forgot password");
       await phone.tap("Forgot password");
+      // Navigation is asynchronous, and Sign in has an E-mail field too.
+      await expect(phone.heading("Forgot password")).toBeVisible();
       await phone.field("E-mail").fill(newEmail());
-      await look("forgot-password", "Send code");
+      await checkScreen("forgot-password", "Send code");
       await phone.tap("Send code");
-      await look("reset-password", "New password");
+      await checkScreen("reset-password", "New password");
+    });
+
+    test("registration screens", async ({ phone }) => {
+      const checkScreen = createScreenChecker(phone, size);
       await register(phone, { email: "not an address", password: "short", confirmation: "other" });
-      await look("register", "Passwords do not match");
+      await checkScreen("register", "Passwords do not match");
       await register(phone, { email: newEmail() });
-      await look("verify-email", "Resend in");
+      await checkScreen("verify-email", "Resend in");
     });
 
     test("portfolio screens", async ({ phone }) => {
-      const look = inspector(phone, size);
+      const checkScreen = createScreenChecker(phone, size);
       const holder = await consultant();
       await move(await holder.withdraw(30000), "under_review");
       await phone.signIn(holder);
-      await look("home", "on its way");
+      await checkScreen("home", "on its way");
       await phone.tap("Hide amounts");
-      await look("home-hidden", "••••");
+      await checkScreen("home-hidden", "••••");
       await phone.tab("Statement");
-      await look("statement", "Closing balance");
+      await checkScreen("statement", "Closing balance");
       await phone.scroll("statement list", 420);
-      await look("statement-rows", "Opening commission");
+      await checkScreen("statement-rows", "Opening commission");
       await phone
         .part("statement row")
         .nth(extreme ? 2 : 1)
         .click();
-      await look("transaction", "Resulting balance");
+      await checkScreen("transaction", "Resulting balance");
       await phone.tap("Back");
       await phone.tap("Filters");
       await phone.radio("Last month").click();
-      await look("filters", "Show results");
+      await checkScreen("filters", "Show results");
       await phone.tap("Show results");
       await phone.tap("Show breakdown");
-      await look("statement-month", "Earned");
+      await checkScreen("statement-month", "Earned");
       await phone.tap("Export");
-      await look("export", "CSV spreadsheet");
+      await checkScreen("export", "CSV spreadsheet");
       await phone.tap("Close");
       await phone.field("Search").fill("commission");
-      await look("statement-search", "1 transaction found");
+      await checkScreen("statement-search", "1 transaction found");
       await phone.field("Search").fill("nothing like this");
       await phone.setOffline(true);
-      await look("statement-no-match-offline", "Nothing matches");
+      await checkScreen("statement-no-match-offline", "Nothing matches");
     });
 
     test("withdrawal screens", async ({ phone, page }) => {
-      const look = inspector(phone, size);
+      const checkScreen = createScreenChecker(phone, size);
       const holder = await consultant();
       const [paid, rejected] = [await holder.withdraw(45000), await holder.withdraw(25000)];
       await move(paid, "under_review");
@@ -102,39 +108,39 @@ for (const [size, { viewport, extreme, textScale }] of Object.entries(SIZES)) {
       await move(rejected, "rejected");
       await phone.signIn(holder);
       await phone.tap("Withdraw");
-      await look("form-empty", "Net amount");
+      await checkScreen("form-empty", "Net amount");
       await phone.field("Amount").fill(extreme ? "1,234,567.89" : "120.00");
-      await look("form", "Net amount");
+      await checkScreen("form", "Net amount");
       await phone.tap(/E-mail ·/);
-      await look("choose-destination", "Choose a destination");
+      await checkScreen("choose-destination", "Choose a destination");
       await phone.tap("Add a destination");
-      await look("add-destination", "Bank key type");
+      await checkScreen("add-destination", "Bank key type");
       await page.goto("/home");
       await phone.draft(extreme ? "1,234,567.89" : "120.00");
-      await look("confirm", "Confirm withdrawal");
+      await checkScreen("confirm", "Confirm withdrawal");
       await page.route("**/create-withdrawal", faults.lostRequest, { times: 1 });
       await phone.tap("Confirm withdrawal");
-      await look("confirm-unanswered", "safe to send again");
+      await checkScreen("confirm-unanswered", "safe to send again");
       await phone.tap("Send again");
-      await look("withdrawal-requested", "In your statement");
+      await checkScreen("withdrawal-requested", "In your statement");
       await phone.tap("Cancel request");
-      await look("cancel", "Keep the request");
+      await checkScreen("cancel", "Keep the request");
       await page.goto(`/withdrawals/${paid}`);
-      await look("withdrawal-paid", "In your statement");
+      await checkScreen("withdrawal-paid", "In your statement");
       await page.goto(`/withdrawals/${rejected}`);
-      await look("withdrawal-rejected", "In your statement");
+      await checkScreen("withdrawal-rejected", "In your statement");
       await page.goto(`/withdrawals/${holder.id}`);
-      await look("withdrawal-unknown", "Couldn’t find");
+      await checkScreen("withdrawal-unknown", "Couldn’t find");
       await page.goto("/withdrawals");
-      await look("withdrawals", "$450.00");
+      await checkScreen("withdrawals", "$450.00");
     });
 
     test("account screens", async ({ phone, page, context }) => {
-      const look = inspector(phone, size);
+      const checkScreen = createScreenChecker(phone, size);
       const holder = await consultant();
       await holder.update({ p_verification_required: true });
       await phone.signIn(holder);
-      await look("home-unverified", "Latest transactions");
+      await checkScreen("home-unverified", "Latest transactions");
       for (const [path, text] of Object.entries({
         profile: "Your details",
         notifications: "Verification needed",
@@ -150,35 +156,35 @@ for (const [size, { viewport, extreme, textScale }] of Object.entries(SIZES)) {
         "verification/selfie": "Open settings",
       })) {
         await page.goto(`/${path}`);
-        await look(path.replace("/", "-"), text);
+        await checkScreen(path.replace("/", "-"), text);
       }
       await context.grantPermissions(["camera"]);
       await page.reload();
       await expect(phone.button("Take photo")).toBeEnabled();
-      await look("selfie-camera", "Fit your face");
+      await checkScreen("selfie-camera", "Fit your face");
       await phone.tap("Take photo");
-      await look("selfie-review", "Retake");
+      await checkScreen("selfie-review", "Retake");
     });
 
     test("empty and failed screens", async ({ phone, page }) => {
-      const look = inspector(phone, size);
+      const checkScreen = createScreenChecker(phone, size);
       const holder = await newHolder();
       await page.route("**/rpc/sync", faults.status(500));
       const signedIn = phone.signIn(holder);
-      await look("first-load-failed", "Couldn’t load your account");
+      await checkScreen("first-load-failed", "Couldn’t load your account");
       await page.unrouteAll();
       await phone.tap("Retry");
       await signedIn;
-      await look("home-empty", "No transactions yet");
+      await checkScreen("home-empty", "No transactions yet");
       await phone.tab("Statement");
-      await look("statement-empty", "No transactions yet");
+      await checkScreen("statement-empty", "No transactions yet");
       await phone.tap("Notifications");
-      await look("notifications-empty", "Nothing here");
+      await checkScreen("notifications-empty", "Nothing here");
       await phone.tap("Back");
       await holder.update({ p_state: "suspended" });
       await phone.tab("Withdrawals");
       await phone.revisit();
-      await look("withdrawals-empty-suspended", "Account suspended");
+      await checkScreen("withdrawals-empty-suspended", "Account suspended");
     });
   });
 }

@@ -22,6 +22,8 @@ export function Page({ footer, ...scrolling }: Props): ReactNode {
         {...scrolling}
         bottomOffset={footerHeight + 2 * space.xl}
         keyboardShouldPersistTaps="handled"
+        // Lets a hardware keyboard scroll a page that has no focusable child.
+        tabIndex={0}
         style={layout.fill}
         contentContainerStyle={[
           layout.padded,
