@@ -11,12 +11,13 @@ export type Action<Args extends unknown[]> = {
 };
 
 /**
- * Runs one action at a time. A failure worth retrying gets the retry toast. `onDone` follows a
- * success, unless the holder has left the screen by then.
+ * Runs one `action` at a time, and calls `onDone` after a success if the component is still mounted.
+ * A retryable failure shows the retry toast, which calls `onRetry` or, by default, repeats the call.
  */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   onDone?: () => void,
+  onRetry?: () => void,
 ): Action<Args> {
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState<Failure | null>(null);
@@ -49,7 +50,7 @@ export function useAction<Args extends unknown[]>(
       offersRetry.current = failure.worthRetrying;
       if (!mounted.current) showToast(failure.message);
       else if (failure.worthRetrying)
-        showToast(failure.message, { retry: () => void run(...args) });
+        showToast(failure.message, { retry: onRetry ?? (() => void run(...args)) });
       else setRefusal(failure);
     } finally {
       running.current = false;

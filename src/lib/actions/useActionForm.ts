@@ -39,7 +39,8 @@ export function useActionForm<Typed extends FieldValues, Clean extends FieldValu
     resolver: zodResolver(schema),
     defaultValues: initial,
   });
-  const { run, busy, refusal } = useAction(async (values: Clean) => {
+
+  async function submitValues(values: Clean): Promise<void> {
     try {
       await action(values, form);
     } catch (error) {
@@ -48,10 +49,18 @@ export function useActionForm<Typed extends FieldValues, Clean extends FieldValu
       if (field) form.setError(field, { message }, { shouldFocus: true });
       throw error;
     }
-  }, onDone);
+  }
+
+  // Retry submits the form again, because its fields can be edited while the toast is visible.
+  const { run, busy, refusal } = useAction(submitValues, onDone, submitForm);
+
+  function submitForm(): Promise<void> {
+    return form.handleSubmit((values) => run(values))();
+  }
+
   return {
     ...form,
-    submit: () => form.handleSubmit((values) => run(values))(),
+    submit: submitForm,
     busy,
     problem: blame[refusal?.code ?? ""] ? undefined : refusal?.message,
   };
