@@ -12,7 +12,7 @@ import {
 import { StyleSheet, View } from "react-native";
 
 import { useOverview } from "@/lib/cache/useOverview";
-import { type Filter, NO_FILTER } from "@/lib/statement/filter";
+import { type Filter, narrowings, NO_FILTER } from "@/lib/statement/filter";
 import { type StatementItem, useStatementRows } from "@/lib/statement/useStatementRows";
 import { useSummary } from "@/lib/statement/useSummary";
 import { dayHeading } from "@/lib/time/format";
@@ -39,8 +39,10 @@ export function StatementList({ filter, onChange }: Props): ReactNode {
   // Once the reader scrolls, the list stops at the row that was newest then, so nothing shifts.
   const [heldSeq, setHeldSeq] = useState<number | null>(null);
   const { items, headings, settled, loadMore } = useStatementRows(filter, heldSeq ?? newestSeq);
-  // Asked for after the rows, since totals take longer as the history grows.
-  const summary = useSummary(filter);
+  const [isBreakdownExpanded, setIsBreakdownExpanded] = useState(false);
+  const includeBreakdown = isBreakdownExpanded && narrowings(filter).length === 0;
+  // Queried after the rows, because the time for totals grows with the row count.
+  const summary = useSummary(filter, { includeBreakdown });
   const today = useToday();
 
   const list = useRef<FlashListRef<StatementItem>>(null);
@@ -81,7 +83,12 @@ export function StatementList({ filter, onChange }: Props): ReactNode {
           newestSeq > 0 ? (
             <View style={[layout.padded, styles.header]}>
               <FilterBar filter={filter} onChange={onChange} />
-              <SummaryCard filter={filter} summary={summary} onPeriod={setPeriod} />
+              <SummaryCard
+                filter={filter}
+                summary={summary}
+                onPeriod={setPeriod}
+                onBreakdownExpandedChange={setIsBreakdownExpanded}
+              />
             </View>
           ) : null
         }

@@ -3,9 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { useMoney } from "@/lib/money/useMoney";
 import { type Filter, narrowings } from "@/lib/statement/filter";
-import type { Totals } from "@/lib/statement/queries";
 import { summaryLines } from "@/lib/statement/summary";
-import type { useSummary } from "@/lib/statement/useSummary";
+import type { Summary } from "@/lib/statement/useSummary";
 import { countOfTransactions } from "@/lib/statement/words";
 import { type Period, periodName } from "@/lib/time/period";
 import type { Color } from "@/theme";
@@ -14,13 +13,13 @@ import { Card } from "../ui/Card";
 import { layout } from "../ui/layout";
 import { Line } from "../ui/Line";
 import { Txt } from "../ui/Txt";
-import { BreakdownFold } from "./BreakdownFold";
+import { BreakdownSection } from "./BreakdownSection";
 import { HistoryProgress } from "./HistoryProgress";
 import { MonthChart } from "./MonthChart";
 
 const SWATCHES: Partial<Record<string, Color>> = { in: "brand", out: "soft" };
 
-function Sums({ filter, totals }: { filter: Filter; totals: Totals }): ReactNode {
+function SummaryTotals({ filter, totals }: Summary): ReactNode {
   const money = useMoney();
   const narrowed = narrowings(filter).length > 0;
   return (
@@ -41,18 +40,23 @@ function Sums({ filter, totals }: { filter: Filter; totals: Totals }): ReactNode
           swatch={narrowed ? undefined : SWATCHES[key]}
         />
       ))}
-      {!narrowed && <BreakdownFold filter={filter} />}
     </>
   );
 }
 
 type Props = {
   filter: Filter;
-  summary: ReturnType<typeof useSummary>;
+  summary: Summary | null | undefined;
   onPeriod: (period: Period) => void;
+  onBreakdownExpandedChange: (isExpanded: boolean) => void;
 };
 
-export function SummaryCard({ filter, summary, onPeriod }: Props): ReactNode {
+export function SummaryCard({
+  filter,
+  summary,
+  onPeriod,
+  onBreakdownExpandedChange,
+}: Props): ReactNode {
   // The chart counts every row, so it would contradict the totals of a narrowed list.
   const narrowed = narrowings(summary?.filter ?? filter).length > 0;
   return (
@@ -60,12 +64,14 @@ export function SummaryCard({ filter, summary, onPeriod }: Props): ReactNode {
       <View style={narrowed && styles.hidden}>
         <MonthChart period={filter.period} onChange={onPeriod} />
       </View>
-      {summary ? (
-        <Sums {...summary} />
-      ) : summary === null ? (
-        <HistoryProgress />
-      ) : (
-        <View style={styles.room} />
+      {summary === undefined && <View style={styles.placeholder} />}
+      {summary === null && <HistoryProgress />}
+      {summary && <SummaryTotals {...summary} />}
+      {summary && !narrowed && (
+        <BreakdownSection
+          breakdown={summary.breakdown}
+          onExpandedChange={onBreakdownExpandedChange}
+        />
       )}
     </Card>
   );
@@ -73,6 +79,6 @@ export function SummaryCard({ filter, summary, onPeriod }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   hidden: { display: "none" },
-  /** Holds the totals' place while they are added up, so that the rows below do not jump. */
-  room: { height: 175 },
+  /** Reserves the height of the totals while they load, to prevent a layout shift. */
+  placeholder: { height: 175 },
 });

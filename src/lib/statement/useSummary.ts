@@ -1,3 +1,4 @@
+import type { Database } from "../cache/database";
 import { isWholeFrom } from "../cache/overview";
 import { useCache } from "../cache/useCache";
 import { useOverview } from "../cache/useOverview";
@@ -17,23 +18,30 @@ export function useIsWhole(period: Period): boolean {
   return isWholeFrom(useOverview(), boundsOf(period).start);
 }
 
-/** Totals, with the filter that they answer. Null while part of the period is still arriving. */
-export function useSummary(filter: Filter): { filter: Filter; totals: Totals } | null | undefined {
-  const money = useMoney();
-  const whole = useIsWhole(filter.period);
-  const summary = useCache(
-    ["summary", filter, whole, money.decimal],
-    async (db) => (whole ? { filter, totals: await readTotals(db, filter, money) } : null),
-    { keep: true },
-  );
-  return whole ? summary : null;
-}
+/** One cache read, so `totals` and `breakdown` always belong to the same `filter` and rows. */
+export type Summary = { filter: Filter; totals: Totals; breakdown: Breakdown | null };
 
-export function useBreakdown(filter: Filter): Breakdown | undefined {
+/**
+ * Returns null while part of `filter.period` is not synced yet. The breakdown costs a second scan,
+ * so it is null unless `includeBreakdown` is true.
+ */
+export function useSummary(
+  filter: Filter,
+  { includeBreakdown = false } = {},
+): Summary | null | undefined {
   const money = useMoney();
-  return useCache(["breakdown", filter, money.decimal], (db) => readBreakdown(db, filter, money), {
-    keep: true,
-  });
+  const isPeriodSynced = useIsWhole(filter.period);
+
+  async function readSummary(db: Database): Promise<Summary | null> {
+    if (!isPeriodSynced) return null;
+    const totals = await readTotals(db, filter, money);
+    const breakdown = includeBreakdown ? await readBreakdown(db, filter, money) : null;
+    return { filter, totals, breakdown };
+  }
+
+  const queryKey = ["summary", filter, includeBreakdown, isPeriodSynced, money.decimal];
+  const summary = useCache(queryKey, readSummary, { keep: true });
+  return isPeriodSynced ? summary : null;
 }
 
 /** `flow` is null for a month that is still arriving. */

@@ -1,0 +1,31 @@
+import { entry, newHolder } from "../support/backend";
+import { expect, test } from "./phone";
+
+/** Runs in the page. Appends the text of `element` to `window.renderedTexts` after each mutation. */
+function recordRenderedTexts(element) {
+  window.renderedTexts = [];
+  const observer = new MutationObserver(() => window.renderedTexts.push(element.textContent));
+  observer.observe(element, { subtree: true, childList: true, characterData: true });
+}
+
+test("a new period is never rendered with the previous period's breakdown", async ({
+  phone,
+  page,
+}) => {
+  const history = [
+    entry("credit", 5000, { occurred_at: "2020-01-01T12:00Z" }),
+    entry("credit", 9000),
+  ];
+  await phone.signIn(await newHolder({ history }));
+  await phone.tab("Statement");
+  await phone.tap("Show breakdown");
+  await phone.reads("Earned", "+$140.00");
+  await phone.part("summary").evaluate(recordRenderedTexts);
+
+  await phone.checkbox(/in \$90\.00/).click();
+  await phone.reads("Earned", "+$90.00");
+
+  expect(await page.evaluate(() => window.renderedTexts)).not.toContainEqual(
+    expect.stringMatching(/Money in\+\$90\.00.*Earned\+\$140\.00/),
+  );
+});
