@@ -216,7 +216,6 @@ for (const [state, hint] of [
       await page.goto(`/${path}`);
       await expect(phone.button(button)).toBeDisabled();
       await expect(phone.button(button).locator("..")).toContainText(hint);
-      await phone.fontsLoaded();
     }
   });
 }

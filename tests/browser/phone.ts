@@ -29,13 +29,10 @@ function phoneOn(page, errors) {
     reads: (label, value) => expect(phone.part(`line ${label}`)).toHaveText(label + value),
     tap: (name) => phone.button(name).click(),
     tab: (name) => role("tab")(name).click(),
-    /** Leaving a page, or going offline, while the icon font loads makes its library log an error. */
-    fontsLoaded: () => page.evaluate(async () => void (await document.fonts.ready)),
     signIn: async (holder, password) => {
       await page.goto("/sign-in");
       await submitSignIn(page, holder.email, password);
       await phone.sees("Available ·");
-      await phone.fontsLoaded();
     },
     /** Leaves the app and comes back, which syncs. */
     revisit: async () => {
