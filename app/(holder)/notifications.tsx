@@ -5,10 +5,9 @@ import { Screen } from "@/components/shell/Screen";
 import { IconButton } from "@/components/ui/IconButton";
 import { List } from "@/components/ui/List";
 import { Message } from "@/components/ui/Message";
-import { showToast } from "@/lib/actions/toast";
 import { useAction } from "@/lib/actions/useAction";
 import { useBlocker } from "@/lib/actions/useBlocker";
-import { markRead } from "@/lib/inbox/markRead";
+import { markRead, markReadInBackground } from "@/lib/inbox/markRead";
 import { openTarget } from "@/lib/inbox/targets";
 import { useInbox, useUnreadCount } from "@/lib/inbox/useInbox";
 import type { Notice } from "@/types/inbox";
@@ -19,9 +18,8 @@ export default function Inbox(): ReactNode {
   const blocked = useBlocker() !== null;
   const { run, busy } = useAction(() => markRead());
 
-  function open(notice: Notice): void {
-    if (!notice.read && !blocked)
-      markRead(notice.id).catch((failure: Error) => showToast(failure.message));
+  function openNotice(notice: Notice): void {
+    if (!notice.read && !blocked) void markReadInBackground(notice.id);
     if (notice.target_ref) openTarget(notice.target_ref);
   }
 
@@ -42,7 +40,7 @@ export default function Inbox(): ReactNode {
       <List
         data={rows}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <NoticeRow notice={item} onPress={() => open(item)} />}
+        renderItem={({ item }) => <NoticeRow notice={item} onPress={() => openNotice(item)} />}
         onEndReached={loadMore}
         ListEmptyComponent={
           rows && (
