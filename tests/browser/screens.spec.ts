@@ -111,6 +111,9 @@ for (const [size, { viewport, extreme, textScale }] of Object.entries(SIZES)) {
       await checkScreen("form-empty", "Net amount");
       await phone.field("Amount").fill(extreme ? "1,234,567.89" : "120.00");
       await checkScreen("form", "Net amount");
+      await phone.tap("Back");
+      await checkScreen("discard-prompt", "Discard what you entered?");
+      await phone.tap("Keep editing");
       await phone.tap(/E-mail ·/);
       await checkScreen("choose-destination", "Choose a destination");
       await phone.tap("Add a destination");

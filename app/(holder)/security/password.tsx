@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from "react";
+import { useFormState } from "react-hook-form";
 
 import { goBack, Screen } from "@/components/shell/Screen";
 import { Banner } from "@/components/ui/Banner";
+import { DiscardPrompt } from "@/components/ui/DiscardPrompt";
 import { Field } from "@/components/ui/Field";
 import { Page } from "@/components/ui/Page";
 import { ServerButton } from "@/components/ui/ServerButton";
@@ -21,12 +23,14 @@ export default function ChangePassword(): ReactNode {
       weak_password: "newPassword",
       same_password: "newPassword",
     },
-    action: async (change) => {
+    action: async (change, { reset }) => {
       await changePassword(change, unanswered);
+      reset();
       showToast("Password changed");
     },
     onDone: goBack,
   });
+  const { isDirty } = useFormState({ control: form.control });
   return (
     <Screen title="Change password">
       <Page
@@ -43,6 +47,7 @@ export default function ChangePassword(): ReactNode {
         <Banner text={form.problem} />
         <Txt color="muted">Your other devices will be signed out.</Txt>
       </Page>
+      <DiscardPrompt hasUnsavedInput={isDirty && !form.busy} />
     </Screen>
   );
 }

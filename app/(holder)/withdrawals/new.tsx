@@ -6,6 +6,7 @@ import { feeFor } from "@rules/fee";
 import { DestinationPicker } from "@/components/destinations/DestinationPicker";
 import { Screen } from "@/components/shell/Screen";
 import { Button } from "@/components/ui/Button";
+import { DiscardPrompt } from "@/components/ui/DiscardPrompt";
 import { Page } from "@/components/ui/Page";
 import { Segments } from "@/components/ui/Segments";
 import { AmountField } from "@/components/withdrawals/AmountField";
@@ -61,6 +62,7 @@ export default function NewWithdrawal(): ReactNode {
         <Quote figures={figures} note={explainFee(club, money)} />
         <PaceNote />
       </Page>
+      <DiscardPrompt hasUnsavedInput={draft.hasUnsavedInput} />
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ type Draft = {
   setSide: (side: AmountSide) => void;
   typed: string;
   setTyped: (typed: string) => void;
+  hasUnsavedInput: boolean;
   takeMax: () => void;
   /** What leaves the balance. */
   amountMinor: number | undefined;
@@ -30,7 +31,8 @@ export function useDraft(start: DraftStart): Draft {
   const { wallet, club, holder } = useOverview();
   const money = useMoney();
   const [side, setSide] = useState<AmountSide>("gross");
-  const [typed, setTyped] = useState(start.amountMinor ? money.plain(start.amountMinor) : "");
+  const initialText = start.amountMinor ? money.plain(start.amountMinor) : "";
+  const [typed, setTyped] = useState(initialText);
   const [chosenId, chooseDestination] = useState(start.destinationId);
 
   const { minor, problem } = parseAmount(typed, money);
@@ -45,6 +47,7 @@ export function useDraft(start: DraftStart): Draft {
     setSide,
     typed,
     setTyped,
+    hasUnsavedInput: typed !== "" && typed !== initialText,
     takeMax: () => {
       setSide("gross");
       setTyped(money.plain(wallet.available_minor));
