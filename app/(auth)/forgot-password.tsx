@@ -7,14 +7,14 @@ import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { Txt } from "@/components/ui/Txt";
 import { useActionForm } from "@/lib/actions/useActionForm";
-import { askForCode } from "@/lib/auth/awaitedCode";
+import { requestCode } from "@/lib/auth/awaitedCode";
 import { emailForm } from "@/lib/auth/forms";
 
 export default function ForgotPassword(): ReactNode {
   const form = useActionForm({
     schema: emailForm,
     initial: { email: String(useLocalSearchParams().email ?? "") },
-    action: ({ email }) => askForCode("recovery", email),
+    action: ({ email }) => requestCode("recovery", email),
     onDone: () => router.navigate("/code"),
   });
   return (

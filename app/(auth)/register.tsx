@@ -1,14 +1,15 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useController } from "react-hook-form";
+import { useController, useFormState } from "react-hook-form";
 
 import { AuthScreen } from "@/components/auth/AuthScreen";
 import { RoleChoice } from "@/components/auth/RoleChoice";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { DiscardPrompt } from "@/components/ui/DiscardPrompt";
 import { Field } from "@/components/ui/Field";
 import { useActionForm } from "@/lib/actions/useActionForm";
-import { register } from "@/lib/auth/awaitedCode";
+import { registerAccount } from "@/lib/auth/awaitedCode";
 import { registerForm } from "@/lib/auth/forms";
 
 export default function Register(): ReactNode {
@@ -20,13 +21,14 @@ export default function Register(): ReactNode {
       email_address_invalid: "email",
       weak_password: "password",
     },
-    action: register,
+    action: registerAccount,
     onDone: () => router.navigate("/code"),
   });
   const { value: role, onChange: setRole } = useController({
     control: form.control,
     name: "role",
   }).field;
+  const { isDirty } = useFormState({ control: form.control });
   return (
     <AuthScreen title="Create account">
       <Field form={form} name="fullName" label="Full name" kind="name" next="email" />
@@ -42,6 +44,7 @@ export default function Register(): ReactNode {
       <RoleChoice value={role} onChange={setRole} />
       <Banner text={form.problem} />
       <Button label="Create account" busy={form.busy} onPress={form.submit} />
+      <DiscardPrompt hasUnsavedInput={isDirty && !form.busy} />
     </AuthScreen>
   );
 }

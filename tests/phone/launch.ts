@@ -3,6 +3,7 @@ import { backend, PASSWORD } from "../support/backend";
 
 const MODULES = [
   "startApp",
+  "auth/awaitedCode",
   "auth/signIn",
   "auth/signOut",
   "auth/signInState",
@@ -14,6 +15,7 @@ const MODULES = [
   "cache/queryClient",
   "statement/filter",
   "statement/queries",
+  "storage/flags",
   "storage/secret",
   "sync/applyChanges",
   "sync/backfill",

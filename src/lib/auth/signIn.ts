@@ -4,7 +4,7 @@ import { callAuth } from "../backend/callAuth";
 import { memorySlot, openClient } from "../backend/client";
 import { Failure, toFailure } from "../backend/failure";
 import { saveFlags } from "../storage/flags";
-import { askForCode } from "./awaitedCode";
+import { requestCode } from "./awaitedCode";
 import { beginSignIn, savedAccountId, savedSession } from "./signInState";
 import { forgetHolder } from "./signOut";
 import { typedPassword } from "./typedPassword";
@@ -38,7 +38,7 @@ export async function signInOrVerify(
   } catch (error) {
     if (toFailure(error).code !== "email_not_confirmed") throw error;
     typedPassword.current = isStrongPassword(password) ? password : null;
-    await askForCode("signup", email);
+    await requestCode("signup", email);
     return "unverified";
   }
 }
