@@ -48,6 +48,20 @@ export async function signOut(phone) {
   await phone.sees("Create account");
 }
 
+/** Navigates from any tab to the screen behind the Security row that `rowName` matches. */
+export async function openSecurityScreen(phone, rowName) {
+  await phone.tab("Profile");
+  await phone.tap("Security");
+  await phone.tap(rowName);
+}
+
+/** Taps Retry in the toast that shows `expectedMessage`. */
+export async function tapToastRetry(phone, expectedMessage) {
+  const toast = phone.page.getByRole("alert").filter({ hasText: expectedMessage });
+  // A positional click can miss, because the toast's enter animation starts after it is rendered.
+  await toast.getByRole("button", { name: "Retry" }).dispatchEvent("click");
+}
+
 /** Opens what the app just sent to print, and leaves it as a PDF in .cache/screens. */
 export async function printedPage(phone, name) {
   const frame = phone.page.locator("iframe[srcdoc]");
