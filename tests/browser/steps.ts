@@ -58,8 +58,9 @@ export async function openSecurityScreen(phone, rowName) {
 /** Taps Retry in the toast that shows `expectedMessage`. */
 export async function tapToastRetry(phone, expectedMessage) {
   const toast = phone.page.getByRole("alert").filter({ hasText: expectedMessage });
-  // A positional click can miss, because the toast's enter animation starts after it is rendered.
-  await toast.getByRole("button", { name: "Retry" }).dispatchEvent("click");
+  // The toast is rendered before its enter animation starts, and a click at that point can miss.
+  await expect(toast.locator("..")).toHaveCSS("opacity", "1");
+  await toast.getByRole("button", { name: "Retry" }).click();
 }
 
 /** Opens what the app just sent to print, and leaves it as a PDF in .cache/screens. */

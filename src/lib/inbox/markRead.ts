@@ -12,7 +12,10 @@ export async function markRead(id?: string): Promise<void> {
   );
 }
 
-/** Calls can overlap and outlive the inbox screen, neither of which `useAction` supports. */
+/**
+ * Marks notification `id` as read, and shows a failure as a toast. It does not use `useAction`,
+ * because its calls can overlap and can finish after the inbox screen has unmounted.
+ */
 export async function markReadInBackground(id: string): Promise<void> {
   try {
     await markRead(id);
