@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useMoney } from "@/lib/money/useMoney";
@@ -14,7 +14,10 @@ import { Txt } from "../ui/Txt";
 type Props = { breakdown: Breakdown | null; onExpandedChange: (isExpanded: boolean) => void };
 
 /** Totals by transaction type. The section is collapsed while `breakdown` is null. */
-export function BreakdownSection({ breakdown, onExpandedChange }: Props): ReactNode {
+export const BreakdownSection = memo(function BreakdownSection({
+  breakdown,
+  onExpandedChange,
+}: Props): ReactNode {
   const money = useMoney();
   const isExpanded = breakdown !== null;
   return (
@@ -37,7 +40,7 @@ export function BreakdownSection({ breakdown, onExpandedChange }: Props): ReactN
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: {

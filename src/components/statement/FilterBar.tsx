@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { type Filter, toggleType } from "@/lib/statement/filter";
@@ -13,7 +13,7 @@ import { Tap } from "../ui/Tap";
 const DIRECTIONS = { all: "All", in: "In", out: "Out" };
 
 /** The direction, and a removable chip for each other filter in force. */
-export function FilterBar({
+export const FilterBar = memo(function FilterBar({
   filter,
   onChange,
 }: {
@@ -47,4 +47,4 @@ export function FilterBar({
       ))}
     </View>
   );
-}
+});

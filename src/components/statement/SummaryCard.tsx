@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useMoney } from "@/lib/money/useMoney";
@@ -19,7 +19,7 @@ import { MonthChart } from "./MonthChart";
 
 const SWATCHES: Partial<Record<string, Color>> = { in: "brand", out: "soft" };
 
-function SummaryTotals({ filter, totals }: Summary): ReactNode {
+const SummaryTotals = memo(function SummaryTotals({ filter, totals }: Summary): ReactNode {
   const money = useMoney();
   const narrowed = narrowings(filter).length > 0;
   return (
@@ -42,7 +42,7 @@ function SummaryTotals({ filter, totals }: Summary): ReactNode {
       ))}
     </>
   );
-}
+});
 
 type Props = {
   filter: Filter;
@@ -51,7 +51,7 @@ type Props = {
   onBreakdownExpandedChange: (isExpanded: boolean) => void;
 };
 
-export function SummaryCard({
+export const SummaryCard = memo(function SummaryCard({
   filter,
   summary,
   onPeriod,
@@ -75,7 +75,7 @@ export function SummaryCard({
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hidden: { display: "none" },

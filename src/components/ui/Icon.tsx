@@ -1,5 +1,5 @@
 import { Ionicons, type IoniconsIconName } from "@react-native-vector-icons/ionicons";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { colors, sizes } from "@/theme";
 
@@ -8,6 +8,10 @@ export type IconName = IoniconsIconName;
 type Props = { name: IconName; size?: number; color?: string };
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ name, size = sizes.icon, color = colors.brand }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = sizes.icon,
+  color = colors.brand,
+}: Props): ReactNode {
   return <Ionicons name={name} size={size} color={color} aria-hidden />;
-}
+});
