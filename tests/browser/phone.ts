@@ -2,6 +2,7 @@ import { test as base, expect } from "@playwright/test";
 
 import { submitSignIn } from "../../dev/browser";
 import { PASSWORD } from "../support/backend";
+import { disableOmniboxPopups } from "./launchOptions";
 
 export { expect };
 
@@ -79,6 +80,10 @@ function phoneOn(page, errors) {
 }
 
 export const test = base.extend({
+  launchOptions: [
+    async ({ launchOptions }, provide) => provide(await disableOmniboxPopups(launchOptions)),
+    { scope: "worker" },
+  ],
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern
   errors: async ({}, provide) => {
     const errors = [];
