@@ -21,6 +21,8 @@ export default defineConfig({
     launchOptions: chromiumOptions(
       "--use-fake-device-for-media-stream",
       "--deny-permission-prompts",
+      // A test's page lives for seconds, in which the optimizing compilers cost more than they save.
+      "--js-flags=--no-opt --no-maglev --liftoff-only",
     ),
   },
   projects: [
