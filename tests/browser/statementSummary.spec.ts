@@ -29,3 +29,28 @@ test("a new period is never rendered with the previous period's breakdown", asyn
     expect.stringMatching(/Money in\+\$90\.00.*Earned\+\$140\.00/),
   );
 });
+
+test("no sticky day heading covers the filter bar after a withdrawal", async ({ phone }) => {
+  await phone.signIn(await newHolder({ balance: 10000 }));
+  await phone.draft("50");
+  await phone.tap("Confirm withdrawal");
+  await phone.sees("In your statement");
+  await phone.tap("Back");
+
+  await phone.tab("Statement");
+
+  await phone.reads("Closing balance", "$50.00");
+  await expect(phone.heading("Today")).toHaveCount(1);
+});
+
+test("the day heading sticks once the summary has scrolled away", async ({ phone }) => {
+  const history = Array.from({ length: 40 }, () => entry("credit", 100));
+  await phone.signIn(await newHolder({ history }));
+  await phone.tab("Statement");
+  await phone.reads("Closing balance", "$40.00");
+
+  await phone.scroll("statement list", 1200);
+
+  await expect(phone.part("summary")).not.toBeInViewport();
+  await expect(phone.heading("Today").last()).toBeInViewport();
+});

@@ -6,6 +6,7 @@ import {
   type SetStateAction,
   useCallback,
   useEffect,
+  useMemo,
   useRef,
   useState,
 } from "react";
@@ -45,6 +46,14 @@ export function StatementList({ filter, onChange }: Props): ReactNode {
   const summary = useSummary(filter, { includeBreakdown });
   const today = useToday();
 
+  // FlashList measures the list header as 0 while the tab is hidden, and then pins the first heading
+  // over it until the next scroll event. That heading is therefore sticky only after scrolling.
+  const isScrolled = heldSeq !== null;
+  const stickyHeaderIndices = useMemo(
+    () => (isScrolled ? headings : headings.slice(1)),
+    [headings, isScrolled],
+  );
+
   const list = useRef<FlashListRef<StatementItem>>(null);
   const toTop = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
   useEffect(() => void toTop(), [filter, toTop]);
@@ -74,7 +83,7 @@ export function StatementList({ filter, onChange }: Props): ReactNode {
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        stickyHeaderIndices={headings}
+        stickyHeaderIndices={stickyHeaderIndices}
         onEndReached={loadMore}
         onScroll={({ nativeEvent }) =>
           setHeldSeq(nativeEvent.contentOffset.y > sizes.target ? (heldSeq ?? newestSeq) : null)
