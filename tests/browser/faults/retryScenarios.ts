@@ -49,6 +49,8 @@ async function retryAfterDisconnect(phone, action) {
   await injectDisconnect(phone, action.urlPattern);
   await action.submit(phone);
   await phone.sees(NETWORK_ERROR_MESSAGE);
+  // Only signed-in screens have the offline banner.
+  if (action.signIn) await phone.sees("You’re offline");
   await phone.setOffline(false);
   await expect.poll(() => phone.page.evaluate(() => navigator.onLine)).toBe(true);
   await tapToastRetry(phone, NETWORK_ERROR_MESSAGE);
