@@ -2,7 +2,13 @@ import { readCode } from "../../dev/backend/mail";
 import { FakeGateway } from "../../dev/push/fakeGateway";
 import { backend, move, newEmail, newHolder, office, service, sql } from "../support/backend";
 import { expect, test } from "./phone";
-import { approveSteps, register, wrongCode } from "./steps";
+import {
+  approveSteps,
+  openSecurityScreen,
+  register,
+  signInUnverifiedHolder,
+  wrongCode,
+} from "./steps";
 
 test("check 1, registration", async ({ phone }) => {
   const email = newEmail();
@@ -61,10 +67,8 @@ test("check 3, verification gate", async ({ phone, page }) => {
 });
 
 test("check 4, verification submission", async ({ phone, context }) => {
-  const holder = await newHolder();
-  await holder.update({ p_verification_required: true });
   await context.grantPermissions(["camera"]);
-  await phone.signIn(holder);
+  const holder = await signInUnverifiedHolder(phone);
   await phone.tap("Open verification");
 
   await phone.part("step terms").click();
@@ -155,9 +159,7 @@ test("check 9, ending a session", async ({ phone, secondPhone }) => {
   await holder.client.auth.signOut();
   await secondPhone.signIn(holder);
   await phone.signIn(holder);
-  await phone.tab("Profile");
-  await phone.tap("Security");
-  await phone.tap(/Active sessions/);
+  await openSecurityScreen(phone, /Active sessions/);
   await expect(phone.part("session row")).toHaveCount(2);
 
   // The second phone's timer is held, so that it is the action that finds out.

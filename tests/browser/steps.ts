@@ -1,5 +1,5 @@
 import { readCode } from "../../dev/backend/mail";
-import { backend, PASSWORD, sql } from "../support/backend";
+import { backend, newHolder, PASSWORD, sql } from "../support/backend";
 import { expect } from "./phone";
 
 export async function fillRegistration(
@@ -39,6 +39,13 @@ export async function wrongCode(email) {
 export async function approveSteps(holder) {
   await holder.update({ p_verification_required: true });
   await sql("update verification_steps set state = 'approved' where account_id = $1", holder.id);
+}
+
+export async function signInUnverifiedHolder(phone) {
+  const holder = await newHolder();
+  await holder.update({ p_verification_required: true });
+  await phone.signIn(holder);
+  return holder;
 }
 
 export async function signOut(phone) {

@@ -1,12 +1,11 @@
-import { newHolder, office, service } from "../support/backend";
+import { office, service } from "../support/backend";
 import { expect, faults, test } from "./phone";
+import { signInUnverifiedHolder } from "./steps";
 
 let holder;
 test.beforeEach(async ({ phone, context }) => {
-  holder = await newHolder();
-  await holder.update({ p_verification_required: true });
   await context.grantPermissions(["camera"]);
-  await phone.signIn(holder);
+  holder = await signInUnverifiedHolder(phone);
   await phone.tap("Open verification");
 });
 

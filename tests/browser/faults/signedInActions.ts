@@ -1,6 +1,6 @@
 import { newHolder, office, PASSWORD } from "../../support/backend";
 import { expect } from "../phone";
-import { openSecurityScreen } from "../steps";
+import { openSecurityScreen, signInUnverifiedHolder } from "../steps";
 
 const NEW_PASSWORD = "Lighthouse-9";
 const NOTIFICATION_TITLE = "Holiday hours";
@@ -9,13 +9,6 @@ const NOTIFICATION_TITLE = "Holiday hours";
 async function signInFundedHolder(phone) {
   const holder = await newHolder({ balance: 10000 });
   await holder.withdraw(5000);
-  await phone.signIn(holder);
-  return holder;
-}
-
-async function signInUnverifiedHolder(phone) {
-  const holder = await newHolder();
-  await holder.update({ p_verification_required: true });
   await phone.signIn(holder);
   return holder;
 }
