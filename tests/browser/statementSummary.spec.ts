@@ -1,5 +1,6 @@
 import { entry, newHolder } from "../support/backend";
 import { expect, test } from "./phone";
+import { openStatement } from "./statementSteps";
 
 /** Runs in the page. Appends the text of `element` to `window.renderedTexts` after each mutation. */
 function recordRenderedTexts(element) {
@@ -16,8 +17,7 @@ test("a new period is never rendered with the previous period's breakdown", asyn
     entry("credit", 5000, { occurred_at: "2020-01-01T12:00Z" }),
     entry("credit", 9000),
   ];
-  await phone.signIn(await newHolder({ history }));
-  await phone.tab("Statement");
+  await openStatement(phone, history);
   await phone.tap("Show breakdown");
   await phone.reads("Earned", "+$140.00");
   await phone.part("summary").evaluate(recordRenderedTexts);
@@ -45,8 +45,7 @@ test("no sticky day heading covers the filter bar after a withdrawal", async ({ 
 
 test("the day heading sticks once the summary has scrolled away", async ({ phone }) => {
   const history = Array.from({ length: 40 }, () => entry("credit", 100));
-  await phone.signIn(await newHolder({ history }));
-  await phone.tab("Statement");
+  await openStatement(phone, history);
   await phone.reads("Closing balance", "$40.00");
 
   await phone.scroll("statement list", 1200);
