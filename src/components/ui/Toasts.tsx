@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 
-import type { ToastDetails } from "@/lib/actions/toast";
+import { hideToast, type ToastDetails } from "@/lib/actions/toast";
 import { colors, radius, sizes, space } from "@/theme";
 
 import { layout } from "./layout";
@@ -12,13 +12,19 @@ import { Txt } from "./Txt";
 
 function renderToast({ isVisible, text1, props }: ToastConfigParams<ToastDetails>): ReactNode {
   if (!isVisible) return null;
+
+  function handleRetry(): void {
+    hideToast();
+    props.retry?.();
+  }
+
   return (
     <View role="alert" style={[layout.inline, styles.toast]}>
       <Txt color="paper" style={layout.fill}>
         {text1}
       </Txt>
       {props.retry && (
-        <Tap onPress={props.retry}>
+        <Tap onPress={handleRetry}>
           <Txt kind="strong" color="tintLine" centred>
             Retry
           </Txt>

@@ -1,4 +1,4 @@
-import { hideToast, showToast } from "../actions/toast";
+import { showToast } from "../actions/toast";
 import { act } from "../backend/act";
 import { toFailure } from "../backend/failure";
 
@@ -22,12 +22,7 @@ export async function markReadInBackground(id: string): Promise<void> {
   } catch (error) {
     const failure = toFailure(error);
     showToast(failure.message, {
-      retry: failure.worthRetrying ? () => retryMarkRead(id) : undefined,
+      retry: failure.worthRetrying ? () => void markReadInBackground(id) : undefined,
     });
   }
-}
-
-function retryMarkRead(id: string): void {
-  hideToast();
-  void markReadInBackground(id);
 }
