@@ -4,20 +4,31 @@ import { Platform } from "react-native";
 import { appSettings } from "../../dev/backend/instance";
 import { backend, move, newHolder, PASSWORD } from "../support/backend";
 
-const { system, requestPermissionsAsync } = jest.requireMock("expo-notifications");
-const patient = { timeout: 30_000, interval: 200 };
-const sees = (text) => screen.findAllByText(text, {}, patient);
+const { system, getDevicePushTokenAsync, requestPermissionsAsync } =
+  jest.requireMock("expo-notifications");
+const WAIT_OPTIONS = { timeout: 30_000, interval: 200 };
+const sees = (text) => screen.findAllByText(text, {}, WAIT_OPTIONS);
 const press = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }, patient));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }, WAIT_OPTIONS));
 const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label, {}, patient), text);
+  fireEvent.changeText(await screen.findByLabelText(label, {}, WAIT_OPTIONS), text);
 const tapOn = (targetRef) => ({ notification: { request: { content: { data: { targetRef } } } } });
+
+async function expectRegisteredTokens(holder, expectedTokens) {
+  const expectedRows = expectedTokens.map((token) => ({ token, platform: Platform.OS }));
+  await waitFor(
+    async () => expect(await holder.rows("device_tokens")).toMatchObject(expectedRows),
+    WAIT_OPTIONS,
+  );
+}
 
 test("a holder signs in, reads the statement, withdraws and follows pushes", async () => {
   Object.assign(globalThis, nodeNetwork);
   Object.assign(process.env, appSettings(backend));
   const holder = await newHolder({ balance: 10000 });
 
+  // A token belongs to one session, and the iOS and Android runs share a database.
+  getDevicePushTokenAsync.mockResolvedValue({ data: `first-${holder.id}` });
   // The app is started by a tap on a push, while signed out.
   system.lastTap = tapOn("recognition");
   await renderRouter("./app");
@@ -47,15 +58,10 @@ test("a holder signs in, reads the statement, withdraws and follows pushes", asy
   await press("button", "Confirm withdrawal");
   await sees("Cancel request");
 
-  await waitFor(() => expect(requestPermissionsAsync).toHaveBeenCalledTimes(1), patient);
-  await act(() => system.listeners.token({ data: holder.id }));
-  await waitFor(
-    async () =>
-      expect(await holder.rows("device_tokens")).toMatchObject([
-        { token: holder.id, platform: Platform.OS },
-      ]),
-    patient,
-  );
+  await waitFor(() => expect(requestPermissionsAsync).toHaveBeenCalledTimes(1), WAIT_OPTIONS);
+  await expectRegisteredTokens(holder, [`first-${holder.id}`]);
+  await act(() => system.listeners.token({ data: `second-${holder.id}` }));
+  await expectRegisteredTokens(holder, [`second-${holder.id}`]);
 
   const [{ id }] = await holder.rows("withdrawals");
   await move(id, "rejected");
@@ -71,5 +77,5 @@ test("a holder signs in, reads the statement, withdraws and follows pushes", asy
   await press("button", "Sign out");
   await press("button", "Yes, sign out");
   await sees("Create account");
-  await waitFor(async () => expect(await holder.rows("device_tokens")).toEqual([]), patient);
+  await expectRegisteredTokens(holder, []);
 }, 300_000);

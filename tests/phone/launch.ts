@@ -13,6 +13,7 @@ const MODULES = [
   "cache/facts",
   "cache/overview",
   "cache/queryClient",
+  "security/registerDevice",
   "statement/filter",
   "statement/queries",
   "storage/flags",

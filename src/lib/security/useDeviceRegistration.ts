@@ -1,15 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
-import { modelName, osName } from "expo-device";
-import { Platform } from "react-native";
 
 import { useBlocker } from "../actions/useBlocker";
-import { actThrough } from "../backend/act";
 import { toFailure } from "../backend/failure";
-import { refreshFact } from "../cache/useFetchedFact";
 import { usePushToken } from "../push/usePushes";
-import { activeSessions } from "./sessions";
+import { registerDevice } from "./registerDevice";
 
-/** Names this sign-in in the holder's list, and hands over its push token whenever that changes. */
+/** Registers the device at sign-in and whenever its push token changes, and retries after a fault. */
 export function useDeviceRegistration(): void {
   const token = usePushToken();
   useQuery({
@@ -17,9 +13,7 @@ export function useDeviceRegistration(): void {
     enabled: !useBlocker(),
     retry: (_, error) => toFailure(error).worthRetrying,
     queryFn: async () => {
-      const deviceName = modelName ?? `${osName ?? "Unknown"} device`;
-      await actThrough("register-device", { deviceName, platform: Platform.OS, token });
-      await refreshFact(activeSessions);
+      await registerDevice(token);
       return null;
     },
   });

@@ -6,6 +6,13 @@ export const NETWORK_ERROR_MESSAGE = "Couldn’t reach the club";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+/** Route handlers for the faults that need no clock or connectivity change. */
+export const RESPONSE_FAULTS = {
+  "HTTP 500": faults.status(500),
+  "HTTP 401": faults.status(401),
+  "a dropped response": faults.lostReply,
+};
+
 /** Makes the next request that matches `urlPattern` time out. Requires `page.clock.install()`. */
 export function injectTimeout(page, urlPattern) {
   return page.route(urlPattern, () => page.clock.fastForward(REQUEST_TIMEOUT_MS + 100), {

@@ -1,5 +1,10 @@
-import { expect, faults, test } from "../phone";
-import { injectDisconnect, injectTimeout, restartDuringRequest } from "./retryScenarios";
+import { expect, test } from "../phone";
+import {
+  injectDisconnect,
+  injectTimeout,
+  RESPONSE_FAULTS,
+  restartDuringRequest,
+} from "./retryScenarios";
 import { SUBMIT_SIGNATURE } from "./signedInActions";
 
 const upload = { ...SUBMIT_SIGNATURE, urlPattern: "**/signature.png" };
@@ -19,11 +24,7 @@ async function expectSubmitToSucceed(phone) {
   await upload.expectServerResult(holder);
 }
 
-for (const [faultName, routeHandler] of Object.entries({
-  "HTTP 500": faults.status(500),
-  "HTTP 401": faults.status(401),
-  "a dropped response": faults.lostReply,
-})) {
+for (const [faultName, routeHandler] of Object.entries(RESPONSE_FAULTS)) {
   test(`an upload retries automatically after ${faultName}`, async ({ phone, page }) => {
     await page.route(upload.urlPattern, routeHandler, { times: 1 });
     await expectSubmitToSucceed(phone);
