@@ -38,3 +38,19 @@ describe.each(Object.entries(LOGOUT_FAULTS))("a sign-out that meets %s", (_, inj
     expect(await holder.rows("device_sessions")).toEqual([]);
   });
 });
+
+test("a sign-out revokes the session when the server rejects its access token", async () => {
+  const holder = await newHolder();
+  await holder.client.auth.signOut();
+  const app = await launchAs(holder);
+  // Equivalent to an expired token on a phone whose clock is behind.
+  const session = JSON.parse(await app.savedSession.read());
+  await app.savedSession.write(
+    JSON.stringify({ ...session, access_token: `${session.access_token}invalid` }),
+  );
+
+  await app.signOut();
+  await app.reportDepartures();
+
+  expect(await holder.rows("device_sessions")).toEqual([]);
+});

@@ -1,8 +1,9 @@
+import type { AuthError } from "@supabase/supabase-js";
 import pLimit from "p-limit";
 import { z } from "zod";
 
 import { saysSignInIsOver } from "../backend/callAuth";
-import { memorySlot, openClient } from "../backend/client";
+import { memorySlot, openClient, type SessionSlot } from "../backend/client";
 import { useConnection } from "../backend/connection";
 import { secret } from "../storage/secret";
 
@@ -26,12 +27,23 @@ export function keepDeparture(session: string): Promise<void> {
   return edit((sessions) => [...sessions, session]);
 }
 
+/**
+ * Refreshes the session first, because `signOut` returns no error when the server rejects the
+ * access token, although the session and its push token then stay active.
+ */
+async function revokeSession(slot: SessionSlot): Promise<AuthError | null> {
+  const { auth } = openClient(slot);
+  const { error: refreshError } = await auth.refreshSession();
+  if (refreshError) return refreshError;
+  return (await auth.signOut({ scope: "local" })).error;
+}
+
 export function reportDepartures(): Promise<void> {
   return reportInTurn(async () => {
     if (!useConnection.getState().connected) return;
     for (const session of await list()) {
       const slot = memorySlot(session);
-      const { error } = await openClient(slot).auth.signOut({ scope: "local" });
+      const error = await revokeSession(slot);
       // The attempt may have refreshed the session, which retires its old tokens.
       const kept = error && !saysSignInIsOver(error) ? await slot.read() : null;
       await edit((sessions) =>
