@@ -1,4 +1,5 @@
 import { readCode } from "../../dev/backend/mail";
+import { sizes } from "../../src/theme";
 import { backend, newHolder, PASSWORD, sql } from "../support/backend";
 import { expect } from "./phone";
 
@@ -65,8 +66,9 @@ export async function openSecurityScreen(phone, rowName) {
 /** Taps Retry in the toast that shows `expectedMessage`. */
 export async function tapToastRetry(phone, expectedMessage) {
   const toast = phone.page.getByRole("alert").filter({ hasText: expectedMessage });
-  // The toast is rendered before its enter animation starts, and a click at that point can miss.
-  await expect(toast.locator("..")).toHaveCSS("opacity", "1");
+  // A click during the enter animation can miss, so wait until the toast is below the header.
+  const readToastTop = async () => (await toast.boundingBox()).y;
+  await expect.poll(readToastTop, { intervals: [100] }).toBeGreaterThanOrEqual(sizes.header);
   await toast.getByRole("button", { name: "Retry" }).click();
 }
 
