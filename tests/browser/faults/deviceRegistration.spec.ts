@@ -3,6 +3,7 @@ import { expect, test } from "../phone";
 import {
   injectDisconnect,
   injectTimeout,
+  prepareFaultInjection,
   RESPONSE_FAULTS,
   restartDuringRequest,
 } from "./retryScenarios";
@@ -12,7 +13,7 @@ const URL_PATTERN = "**/register-device";
 let holder;
 
 test.beforeEach(async ({ page }) => {
-  await page.clock.install();
+  await prepareFaultInjection(page);
   holder = await newHolder();
   // An account's first device raises no notification.
   await holder.call("register-device", { deviceName: "Pixel", platform: "android" });

@@ -13,7 +13,15 @@ export const RESPONSE_FAULTS = {
   "a dropped response": faults.lostReply,
 };
 
-/** Makes the next request that matches `urlPattern` time out. Requires `page.clock.install()`. */
+/** Call before the first navigation of a fault test. */
+export async function prepareFaultInjection(page) {
+  await page.clock.install();
+  // Playwright disables interception when its last route expires, and can then drop the events of a
+  // request in flight. This route matches no request, and keeps interception enabled.
+  await page.route("**/unused-route", (route) => route.fallback());
+}
+
+/** Makes the next request that matches `urlPattern` time out. Requires `prepareFaultInjection`. */
 export function injectTimeout(page, urlPattern) {
   return page.route(urlPattern, () => page.clock.fastForward(REQUEST_TIMEOUT_MS + 100), {
     times: 1,

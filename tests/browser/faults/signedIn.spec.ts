@@ -1,5 +1,5 @@
 import { expect, faults, test } from "../phone";
-import { restartDuringRequest, RETRY_SCENARIOS } from "./retryScenarios";
+import { prepareFaultInjection, restartDuringRequest, RETRY_SCENARIOS } from "./retryScenarios";
 import { SIGNED_IN_ACTIONS } from "./signedInActions";
 
 for (const action of SIGNED_IN_ACTIONS) {
@@ -7,7 +7,7 @@ for (const action of SIGNED_IN_ACTIONS) {
     let holder;
 
     test.beforeEach(async ({ phone, page }) => {
-      await page.clock.install();
+      await prepareFaultInjection(page);
       holder = await action.signIn(phone);
       await action.openScreen(phone);
       await action.fillForm?.(phone);

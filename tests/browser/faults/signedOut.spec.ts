@@ -1,6 +1,11 @@
 import { faults, test } from "../phone";
 import { tapToastRetry } from "../steps";
-import { restartDuringRequest, RETRY_SCENARIOS, SERVER_ERROR_MESSAGE } from "./retryScenarios";
+import {
+  prepareFaultInjection,
+  restartDuringRequest,
+  RETRY_SCENARIOS,
+  SERVER_ERROR_MESSAGE,
+} from "./retryScenarios";
 import { SIGNED_OUT_ACTIONS } from "./signedOutActions";
 
 for (const action of SIGNED_OUT_ACTIONS) {
@@ -8,7 +13,7 @@ for (const action of SIGNED_OUT_ACTIONS) {
     let email;
 
     test.beforeEach(async ({ phone, page }) => {
-      await page.clock.install();
+      await prepareFaultInjection(page);
       email = await action.fillForm(phone);
     });
 

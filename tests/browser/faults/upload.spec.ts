@@ -2,6 +2,7 @@ import { expect, test } from "../phone";
 import {
   injectDisconnect,
   injectTimeout,
+  prepareFaultInjection,
   RESPONSE_FAULTS,
   restartDuringRequest,
 } from "./retryScenarios";
@@ -12,7 +13,7 @@ const upload = { ...SUBMIT_SIGNATURE, urlPattern: "**/signature.png" };
 let holder;
 
 test.beforeEach(async ({ phone, page }) => {
-  await page.clock.install();
+  await prepareFaultInjection(page);
   holder = await upload.signIn(phone);
   await upload.openScreen(phone);
   await upload.fillForm(phone);
