@@ -15,7 +15,7 @@ export function readRenderedRows(phone) {
       .map((row) => {
         const { top, bottom } = row.getBoundingClientRect();
         const isInViewport = bottom > viewport.top && top < viewport.bottom;
-        return { top, isInViewport, text: row.innerText };
+        return { top, bottom, isInViewport, text: row.innerText };
       })
       .sort((first, second) => first.top - second.top);
   });
