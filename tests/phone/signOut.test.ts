@@ -11,23 +11,34 @@ const LOGOUT_FAULTS = {
   },
 };
 
+let holder;
+let app;
+
+beforeEach(async () => {
+  holder = await newHolder();
+  await holder.client.auth.signOut();
+  app = await launchAs(holder);
+});
+
+/** Signs out while `injectFault` handles the requests to `urlPart`, and returns the restarted app. */
+async function signOutAndRestart(urlPart, injectFault) {
+  interfere((url, sendRequest) =>
+    url.includes(urlPart) ? injectFault(sendRequest) : sendRequest(),
+  );
+  await app.signOut();
+  await app.reportDepartures();
+
+  interfere((_url, sendRequest) => sendRequest());
+  const restartedApp = await launch();
+  await restartedApp.reportDepartures();
+  return restartedApp;
+}
+
 describe.each(Object.entries(LOGOUT_FAULTS))("a sign-out that meets %s", (_, injectFault) => {
-  let holder;
   let restartedApp;
 
   beforeEach(async () => {
-    holder = await newHolder();
-    await holder.client.auth.signOut();
-    const app = await launchAs(holder);
-    interfere((url, sendRequest) =>
-      url.includes("/logout") ? injectFault(sendRequest) : sendRequest(),
-    );
-    await app.signOut();
-    await app.reportDepartures();
-
-    interfere((_url, sendRequest) => sendRequest());
-    restartedApp = await launch();
-    await restartedApp.reportDepartures();
+    restartedApp = await signOutAndRestart("/logout", injectFault);
   });
 
   test("stays signed out after a restart", () => {
@@ -40,9 +51,6 @@ describe.each(Object.entries(LOGOUT_FAULTS))("a sign-out that meets %s", (_, inj
 });
 
 test("a sign-out revokes the session when the server rejects its access token", async () => {
-  const holder = await newHolder();
-  await holder.client.auth.signOut();
-  const app = await launchAs(holder);
   // Equivalent to an expired token on a phone whose clock is behind.
   const session = JSON.parse(await app.savedSession.read());
   await app.savedSession.write(
@@ -51,6 +59,12 @@ test("a sign-out revokes the session when the server rejects its access token", 
 
   await app.signOut();
   await app.reportDepartures();
+
+  expect(await holder.rows("device_sessions")).toEqual([]);
+});
+
+test("a sign-out whose token refresh fails revokes the session after a restart", async () => {
+  await signOutAndRestart("refresh_token", async () => Response.json({}, { status: 429 }));
 
   expect(await holder.rows("device_sessions")).toEqual([]);
 });
